@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { storeSchema } from './billing.ts';
+import { tileRangeSchema } from './maps.ts';
+import { acknowledgementSchema, type RouteTable } from './route.ts';
+
+/** What this server's operator has turned on. */
+export const serverInfoSchema = z.object({
+  /** Where join links point. */
+  publicUrl: z.string(),
+  /** Only in demo mode. */
+  demo: z.object({ eventCode: z.string() }).nullable(),
+  baseLayer: tileRangeSchema.extend({ attribution: z.string() }).nullable(),
+  magicLinks: z.boolean(),
+  strava: z.boolean(),
+  stores: z.array(storeSchema),
+});
+export type ServerInfo = z.infer<typeof serverInfoSchema>;
+
+export const metaRoutes = {
+  getHealth: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Answers while the server can reach its database',
+    public: true,
+    reply: acknowledgementSchema,
+  },
+  getServerInfo: {
+    method: 'GET',
+    path: '/info',
+    summary: 'What this server offers',
+    public: true,
+    reply: serverInfoSchema,
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,22 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { raceCaseSchema, simulateRace } from '../packages/core/src/race/simulate.ts';
+
+const files = process.argv.slice(2);
+if (files.length === 0) {
+  console.error('Usage: npm run -s simulate -- CASE.json…');
+  process.exitCode = 1;
+}
+for (const file of files) {
+  try {
+    // npm runs scripts from the project's root, wherever the user typed the command.
+    const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '.', file));
+    const raceCase = raceCaseSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
+    console.log(JSON.stringify(simulateRace(raceCase)));
+  } catch (error) {
+    const cause = error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message;
+    console.error(`${file}: ${cause}`);
+    process.exitCode = 1;
+  }
+}
