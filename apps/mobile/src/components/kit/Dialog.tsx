@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useObserved } from '../../hooks/useObserved';
+import { i18n } from '../../i18n';
+import { createStore } from '../../utils/store';
+import { AppText } from './AppText';
+import { Button, type ButtonLook } from './Button';
+import type { IconName } from './Icon';
+import { Sheet } from './Sheet';
+
+interface Question<Answer> {
+  title: string;
+  message?: string;
+  options: readonly { value: Answer; label: string; look?: ButtonLook; icon?: IconName }[];
+}
+
+type OpenQuestion = Question<unknown> & { answer(value: unknown): void };
+
+const openQuestion = createStore<OpenQuestion | null>(null);
+
+/** A question or a menu. Resolves to the chosen value, or to null when it is dismissed. */
+export function ask<const Answer>(question: Question<Answer>): Promise<Answer | null> {
+  openQuestion.get()?.answer(null);
+  return new Promise((resolve) => {
+    openQuestion.set({
+      ...question,
+      answer(value) {
+        openQuestion.set(null);
+        resolve(value as Answer | null);
+      },
+    });
+  });
+}
+
+export async function askToConfirm(question: {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  destructive?: boolean;
+}): Promise<boolean> {
+  const look = question.destructive ? 'danger' : 'primary';
+  const options = [
+    { value: true, label: question.confirmLabel, look },
+    { value: false, label: i18n.t('common.cancel') },
+  ] as const;
+  return (await ask({ ...question, options })) === true;
+}
+
+export function DialogHost(): ReactElement | null {
+  const question = useObserved(openQuestion);
+  if (!question) return null;
+  return (
+    <Sheet title={question.title} onClose={() => question.answer(null)}>
+      {question.message && <AppText ink="muted">{question.message}</AppText>}
+      {question.options.map(({ value, label, look = 'secondary', icon }) => (
+        <Button key={label} {...{ label, look, icon }} onPress={() => question.answer(value)} />
+      ))}
+    </Sheet>
+  );
+}

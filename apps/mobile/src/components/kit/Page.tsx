@@ -1,0 +1,93 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { FlatList, View, type FlatListProps, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, space, themedStyles, useColors } from '../../theme';
+import { OfflineStrip } from './OfflineStrip';
+import { PageHeader } from './PageHeader';
+
+interface PageProps {
+  /** Without one there is no header, and the content minds the status bar itself. */
+  title?: string;
+  /** Icon buttons at the right of the header. */
+  actions?: ReactNode;
+  /** The main action, fixed at the bottom and above the keyboard. */
+  footer?: ReactNode;
+  /** A `PageScroll`, a `PageList`, or anything else that fills the rest, such as a map. */
+  children: ReactNode;
+}
+
+export function Page({ title, actions, footer, children }: PageProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  return (
+    <LinearGradient
+      colors={[colors.washFrom, colors.page, colors.washTo]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.fill, { paddingLeft: left, paddingRight: right }]}
+    >
+      {title !== undefined && (
+        <>
+          <PageHeader title={title} actions={actions} isTab={isTab} />
+          <OfflineStrip />
+        </>
+      )}
+      <View style={styles.fill}>{children}</View>
+      {!!footer && (
+        <KeyboardStickyView
+          offset={{ opened: bottom }}
+          style={[styles.footer, { paddingBottom: bottom }]}
+        >
+          <View style={[styles.column, styles.footerContent]}>{footer}</View>
+        </KeyboardStickyView>
+      )}
+    </LinearGradient>
+  );
+}
+
+/** A centred column whose end clears the tab bar or the home bar. */
+function useColumnStyle(): StyleProp<ViewStyle> {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const coveredHeight = use(BottomTabBarHeightContext) ?? bottom;
+  return [styles.column, styles.content, { paddingBottom: coveredHeight + space.lg }];
+}
+
+// Room for the footer and a field's error between the caret and the keyboard.
+const KEYBOARD_CLEARANCE = 120;
+
+export function PageScroll({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useColumnStyle()}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+export function PageList<Item>(props: FlatListProps<Item>): ReactElement {
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      windowSize={7}
+      contentContainerStyle={useColumnStyle()}
+      {...props}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: space.md, padding: space.lg },
+  footer: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
+  footerContent: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

@@ -1,0 +1,37 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { SERVER_URL } from '../config/serverUrl';
+import type { StackParams } from './routes';
+
+/** The server answers these paths with the app, so none may be a path of the API. */
+export const linking: LinkingOptions<StackParams> = {
+  prefixes: [createURL('/'), SERVER_URL],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      SignIn: 'sign-in',
+      SignUp: 'sign-up',
+      MagicLink: 'magic',
+      NewPassword: 'new-password',
+      Home: {
+        screens: { Events: '', MyCourses: 'my-courses', History: 'history', Profile: 'profile' },
+      },
+      Upgrade: 'upgrade',
+      Join: 'join/:code?',
+      Event: 'event/:eventId',
+      Results: 'event/:eventId/results',
+      LiveMap: 'event/:eventId/live',
+      PreStart: 'event/:eventId/start',
+      ManageEvent: 'event/:eventId/manage',
+      Race: 'race',
+      FinishSummary: 'run/:runId',
+      TrackCompare: 'run/:runId/compare',
+      Review: 'run/:runId/review',
+      CourseEditor: 'course/:courseId?',
+      ImportCourses: 'import',
+      TestRun: 'course/:courseId/test',
+      QrSheet: 'course/:courseId/qr',
+      Publish: 'course/:courseId/publish',
+    },
+  },
+};
