@@ -1,0 +1,68 @@
+import { planAt, type Plan } from '@orienteering/core';
+import type { Context } from '../context.ts';
+import type { Db } from '../db/tables.ts';
+import { digestOf, randomSecret } from '../random.ts';
+import type { SignInMethod } from './tables.ts';
+
+const DAY_MS = 24 * 3_600_000;
+
+/** Counted from its last use, to the day. */
+export const TOKEN_LIFE_MS = 90 * DAY_MS;
+
+/** Whoever holds a live token. */
+export interface Caller {
+  id: string;
+  plan: Plan;
+  token: { hash: string; method: SignInMethod; createdAt: number };
+}
+
+export async function issueToken(
+  db: Db,
+  userId: string,
+  method: SignInMethod,
+  now: number,
+): Promise<string> {
+  const token = randomSecret();
+  await db
+    .deleteFrom('tokens')
+    .where('user_id', '=', userId)
+    .where('expires_at', '<=', now)
+    .execute();
+  await db
+    .insertInto('tokens')
+    .values({
+      hash: digestOf(token),
+      user_id: userId,
+      method,
+      created_at: now,
+      expires_at: now + TOKEN_LIFE_MS,
+    })
+    .execute();
+  return token;
+}
+
+export async function findCaller(context: Context, token: string): Promise<Caller | null> {
+  const { db } = context;
+  const now = context.now();
+  const hash = digestOf(token);
+  const row = await db
+    .selectFrom('tokens')
+    .innerJoin('users', 'users.id', 'tokens.user_id')
+    .select(['user_id', 'premium_until', 'method', 'tokens.created_at', 'expires_at'])
+    .where('hash', '=', hash)
+    .executeTakeFirst();
+  if (!row || row.expires_at <= now) return null;
+
+  if (row.expires_at < now + TOKEN_LIFE_MS - DAY_MS) {
+    await db
+      .updateTable('tokens')
+      .set({ expires_at: now + TOKEN_LIFE_MS })
+      .where('hash', '=', hash)
+      .execute();
+  }
+  return {
+    id: row.user_id,
+    plan: planAt(row.premium_until, now),
+    token: { hash, method: row.method, createdAt: row.created_at },
+  };
+}

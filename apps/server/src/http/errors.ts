@@ -1,0 +1,45 @@
+import { ApiError } from '@orienteering/core';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { TooManyAttempts } from '../auth/attempts.ts';
+
+const MOST_FIELDS = 50;
+
+/** The database is restarting, busy, full or out of reach: the same request may work later. */
+const PASSING_FAULT =
+  /^(SQLITE_(BUSY|FULL|IOERR)|ECONN|EPIPE|ETIMEDOUT|08\w{3}$|40\w{3}$|53\w{3}$|57P0\d$)/;
+const LOST_CONNECTION = /^Connection terminated|is not queryable|timeout exceeded when trying to/;
+
+function refusalOfFields(issues: NonNullable<FastifyError['validation']>): ApiError {
+  const fields: Record<string, string> = {};
+  for (const { instancePath, message } of issues.slice(0, MOST_FIELDS)) {
+    fields[instancePath.slice(1).replaceAll('/', '.')] ??= message ?? 'This is not valid.';
+  }
+  return new ApiError('invalid', Object.values(fields)[0]!, { fields });
+}
+
+function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.validation) return refusalOfFields(error.validation);
+  const status = error.statusCode ?? 500;
+  if (status === 413) {
+    const megabytes = request.routeOptions.bodyLimit / 2 ** 20;
+    return new ApiError('too_large', `This request may hold at most ${megabytes} MB.`);
+  }
+  if (status === 415) return new ApiError('unsupported_type', 'This content type is not accepted.');
+  if (status < 500) return new ApiError('invalid', 'The request is malformed.');
+
+  // A driver's error also carries the values of the row at fault, which must stay out of the log.
+  request.log.error({ route: request.routeOptions.url, code: error.code, stack: error.stack });
+  return PASSING_FAULT.test(error.code) || LOST_CONNECTION.test(error.message)
+    ? new ApiError('unavailable', 'The server is busy. Try again shortly.')
+    : new ApiError('internal', 'Something went wrong on the server.');
+}
+
+export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, code, message, details } = toApiError(error as FastifyError, request);
+  if (error instanceof TooManyAttempts) reply.header('retry-after', error.retryAfterS);
+  reply
+    .status(status)
+    .type('application/json; charset=utf-8')
+    .send({ error: { code, message, ...details } });
+}

@@ -1,0 +1,3 @@
+import type { Area } from '../http/mount.ts';
+
+export const serveLive: Area = () => {};

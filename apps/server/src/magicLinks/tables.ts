@@ -1,0 +1,1 @@
+export type MagicLinkTables = Record<never, never>;

@@ -1,0 +1,3 @@
+export interface MapTables {
+  maps: { id: string; owner_id: string };
+}
