@@ -1,0 +1,10 @@
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/support/mocks.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
+});
+
+// The first render of a run also compiles the app.
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

@@ -1,0 +1,52 @@
+import type { Api, CourseDraft, EventSettings, RaceEvent, Session } from '@orienteering/core';
+import { localReceipt, type Plan } from '@orienteering/core';
+import { randomUUID } from 'node:crypto';
+import { createHttpApi } from '../../../apps/mobile/src/services/api/httpApi.ts';
+import { squareDraft } from '@orienteering/core/testing';
+
+export const PASSWORD = 'correct horse battery';
+
+export interface Account extends Session {
+  /** The real API as this user, for arranging and checking. */
+  api: Api;
+}
+
+export interface AccountOptions {
+  name?: string;
+  plan?: Plan;
+}
+
+export function newEmail(): string {
+  return `${randomUUID().slice(0, 13)}@example.test`;
+}
+
+export async function createAccount(
+  baseUrl: string,
+  { name = 'Runner', plan = 'free' }: AccountOptions = {},
+): Promise<Account> {
+  const { token, user } = await createHttpApi({ baseUrl, token: null }).signUp({
+    body: { email: newEmail(), password: PASSWORD, displayName: name },
+  });
+  const api = createHttpApi({ baseUrl, token });
+  if (plan === 'premium') {
+    await api.submitReceipt({ body: localReceipt(user.id, Date.now() + 30 * 24 * 3_600_000) });
+  }
+  return { token, api, user: await api.getMe() };
+}
+
+/** Publishes the 200 m square of core's test support, open from now for an hour. */
+export async function publishCourse(
+  { api }: Pick<Account, 'api'>,
+  course: Partial<CourseDraft> = {},
+  event: Partial<EventSettings> = {},
+): Promise<RaceEvent> {
+  const { id: courseId } = await api.createCourse({ body: squareDraft(course) });
+  const window = { opensAt: Date.now() - 60_000, closesAt: Date.now() + 3_600_000 };
+  return api.publishEvent({ body: { courseId, name: 'Club night', ...window, ...event } });
+}
+
+/** Resolves to the id of the new run. */
+export async function register({ api }: Pick<Account, 'api'>, event: RaceEvent): Promise<string> {
+  const { myRun } = await api.register({ params: { id: event.id }, body: { code: event.code } });
+  return myRun!.id;
+}
