@@ -8,6 +8,7 @@ export * from './course/warnings.ts';
 export * from './events/code.ts';
 export * from './events/window.ts';
 export * from './fields.ts';
+export * from './geo/coordinates.ts';
 export * from './geo/distance.ts';
 export * from './limits.ts';
 export * from './plans.ts';

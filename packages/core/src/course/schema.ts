@@ -7,12 +7,13 @@ export const COURSE_TYPES = ['standard', 'freeOrder', 'rogaining', 'scatter'] as
 export const PUNCH_METHODS = ['gps', 'qr', 'both'] as const;
 export const DEFAULT_PUNCH_RADIUS_M = 15;
 export const DEFAULT_CONTROL_POINTS = 10;
+export const MOST_CONTROL_POINTS = 1000;
 export const COURSE_NAME_MAX_LENGTH = 60;
 
 const controlShape = {
   code: z.string().regex(/^\d{3}$/, 'A code has three digits.'),
   ...latLngShape,
-  points: wholeNumberSchema(0, 1000).default(DEFAULT_CONTROL_POINTS),
+  points: wholeNumberSchema(0, MOST_CONTROL_POINTS).default(DEFAULT_CONTROL_POINTS),
 };
 
 const settingsShape = {
@@ -54,7 +55,7 @@ function checkTypeFields(course: CourseDraft, complain: Complain): void {
   }
 }
 
-const SAME_PLACE_M = 1;
+export const SAME_PLACE_M = 1;
 
 function checkRevisits({ type, controls }: CourseDraft, complain: Complain): void {
   const firstVisits = new Map<string, (typeof controls)[number]>();
