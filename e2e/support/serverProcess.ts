@@ -1,12 +1,19 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { freePort } from '../../apps/server/src/freePort.ts';
 import { createStorage } from '../../apps/server/test/support/storage.ts';
 import { ensureRunnable } from '../../scripts/lib/build.js';
 import { fromRoot } from '../../scripts/lib/shell.js';
 
 const START_LIMIT_MS = 60_000;
+
+/** The rest of this shell's environment might name a real database or mail server. */
+export const SHELL_ENV = {
+  PATH: process.env.PATH,
+  HOME: process.env.HOME,
+  WEB_DIR: process.env.WEB_DIR,
+};
 
 export interface ServerProcess {
   url: string;
@@ -26,14 +33,6 @@ export interface LaunchOptions {
   cwd?: string;
 }
 
-export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
-
 /** Builds the server if it is stale, and gives the command that runs it. */
 export async function builtServer(): Promise<string[]> {
   await ensureRunnable();
@@ -46,7 +45,6 @@ export async function launchServer(options: LaunchOptions = {}): Promise<ServerP
   const storage = options.env?.DATA_DIR ? null : await createStorage();
   const env = {
     PORT: String(await freePort()),
-    DATABASE_URL: '',
     ...storage?.env,
     ...options.env,
   } as ServerProcess['env'];
@@ -54,7 +52,7 @@ export async function launchServer(options: LaunchOptions = {}): Promise<ServerP
 
   const child = spawn(program!, options.demo ? [...args, '--demo'] : args, {
     cwd: options.cwd,
-    env: { ...process.env, HOST: '127.0.0.1', PUBLIC_URL: '', ...env },
+    env: { ...SHELL_ENV, ...env },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));

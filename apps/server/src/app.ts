@@ -24,6 +24,7 @@ import { serveMaps } from './maps/routes.ts';
 import { servePlaces } from './places/routes.ts';
 import { serveRuns } from './runs/routes.ts';
 import { serveStrava } from './strava/routes.ts';
+import { sweepRegularly } from './sweep.ts';
 
 const AREAS = [
   serveMeta,
@@ -40,6 +41,7 @@ const AREAS = [
   serveBilling,
   serveDemo,
   serveWebApp,
+  sweepRegularly,
 ];
 
 export interface AppObservers {
