@@ -12,6 +12,7 @@ export default defineConfig({
       project('phone', 'apps/mobile/test/unit/**/*.test.ts'),
       project('system', 'e2e/system/**/*.test.ts'),
       project('field', 'e2e/field/**/*.test.ts'),
+      project('install', 'e2e/install/**/*.test.ts'),
     ],
   },
 });
