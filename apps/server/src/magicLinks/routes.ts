@@ -1,3 +1,50 @@
-import type { Area } from '../http/mount.ts';
+import { ACKNOWLEDGED, ApiError, routes } from '@orienteering/core';
+import { countAttempt } from '../auth/attempts.ts';
+import { hashPassword } from '../auth/passwords.ts';
+import { mount, type Area } from '../http/mount.ts';
+import type { Settings } from '../settings.ts';
+import { createLink, redeemLink } from './links.ts';
+import { mailLink } from './mail.ts';
 
-export const serveMagicLinks: Area = () => {};
+const QUARTER_HOUR_MS = 15 * 60_000;
+const LINKS_TO_MAILBOX = { name: 'link to', most: 5, periodMs: QUARTER_HOUR_MS };
+/** A whole event may sign in from behind one network address. */
+const LINKS_FROM_NETWORK = { name: 'link from', most: 2500, periodMs: 24 * 3_600_000 };
+
+export function offersMagicLinks({ demo, magicLinks }: Settings): boolean {
+  return demo || magicLinks !== null;
+}
+
+export const serveMagicLinks: Area = (app, context) => {
+  const { db, settings } = context;
+
+  mount(app, routes.sendMagicLink, async ({ body: { email }, request }) => {
+    if (!offersMagicLinks(settings)) {
+      throw new ApiError('not_configured', 'This server sends no mail. Sign in with a password.');
+    }
+    await countAttempt(context, LINKS_TO_MAILBOX, email);
+    await countAttempt(context, LINKS_FROM_NETWORK, request.ip);
+    const link = await createLink(context, email);
+    if (settings.demo) console.log(`Sign-in link for ${email}: ${link}`);
+    if (settings.magicLinks) await mailLink(settings.magicLinks, { email, link }, request.log);
+    return ACKNOWLEDGED;
+  });
+
+  mount(app, routes.redeemMagicLink, ({ body, caller }) => redeemLink(context, body, caller?.id));
+
+  mount(app, routes.setPassword, async ({ body, caller: { id, token } }) => {
+    if (token.method !== 'link' || context.now() > token.createdAt + QUARTER_HOUR_MS) {
+      throw new ApiError('forbidden', 'To set a password, first sign in with a new e-mail link.');
+    }
+    const password_hash = await hashPassword(body.password);
+    await db.transaction().execute(async (tx) => {
+      await tx.updateTable('users').set({ password_hash }).where('id', '=', id).execute();
+      await tx
+        .deleteFrom('tokens')
+        .where('user_id', '=', id)
+        .where('hash', '!=', token.hash)
+        .execute();
+    });
+    return ACKNOWLEDGED;
+  });
+};

@@ -1,1 +1,3 @@
-export type MagicLinkTables = Record<never, never>;
+export interface MagicLinkTables {
+  magic_links: { hash: string; email: string; expires_at: number };
+}

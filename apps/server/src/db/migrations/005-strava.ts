@@ -1,17 +1,23 @@
-import { belongsTo } from '../columns.ts';
+import { belongsTo, required } from '../columns.ts';
 import type { Migration } from '../migrate.ts';
 
 export const createStrava: Migration = async (db) => {
-  await db.schema
-    .createTable('strava_links')
-    .addColumn('user_id', 'text', (column) => belongsTo('users.id')(column).primaryKey())
+  const oneForEach = (table: string, key: string, parent: `${string}.id`) =>
+    db.schema.createTable(table).addColumn(key, 'text', (id) => belongsTo(parent)(id).primaryKey());
+
+  await oneForEach('strava_states', 'user_id', 'users.id')
+    .addColumn('hash', 'text', required)
+    .addColumn('expires_at', 'bigint', required)
     .execute();
 
-  await db.schema
-    .createTable('strava_uploads')
-    .addColumn('participant_id', 'text', (column) =>
-      belongsTo('participants.id')(column).primaryKey(),
-    )
+  await oneForEach('strava_links', 'user_id', 'users.id')
+    .addColumn('athlete_id', 'text', required)
+    .addColumn('tokens', 'text', required)
+    .addColumn('held_until', 'bigint', required)
+    .execute();
+
+  await oneForEach('strava_uploads', 'participant_id', 'participants.id')
+    .addColumn('upload_id', 'text', required)
     .addColumn('activity_id', 'text')
     .execute();
 };
