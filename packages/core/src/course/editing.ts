@@ -28,7 +28,7 @@ export type WorkingCourse = z.infer<typeof workingCourseSchema>;
 export type WorkingControl = WorkingCourse['controls'][number];
 
 /** The start, the finish, or a control by its index. */
-export type CoursePoint = 'start' | 'finish' | number;
+export type EditTarget = 'start' | 'finish' | number;
 
 const FIRST_CODE = 101;
 const LAST_CODE = 999;
@@ -58,7 +58,7 @@ export function courseProblems(course: unknown): Record<string, string> {
   return problems;
 }
 
-export function positionOf(course: WorkingCourse, point: CoursePoint): LatLng | null {
+export function positionOf(course: WorkingCourse, point: EditTarget): LatLng | null {
   return typeof point === 'number' ? (course.controls[point] ?? null) : course[point];
 }
 
@@ -126,7 +126,7 @@ export function changePlace(
 }
 
 /** A finish that shares the start's spot goes with it. Moving the finish parts the two. */
-export function movePoint(course: WorkingCourse, point: CoursePoint, to: LatLng): WorkingCourse {
+export function movePoint(course: WorkingCourse, point: EditTarget, to: LatLng): WorkingCourse {
   const at = toStoredPrecision(to);
   if (typeof point === 'number') return changePlace(course, point, at);
   if (point === 'start' && finishesAtStart(course)) return { ...course, start: at, finish: at };

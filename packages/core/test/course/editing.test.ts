@@ -132,7 +132,10 @@ describe('any series of edits', () => {
     return count > 2 ? removeControl(course, index) : course;
   }
   const holds = (steps: fc.Arbitrary<Step[]>, check: (steps: Step[]) => void) =>
-    fc.assert(fc.property(steps, check), { seed: 4, numRuns: 300 });
+    fc.assert(
+      fc.property(steps, (series) => void check(series)),
+      { seed: 4, numRuns: 300 },
+    );
 
   it('leaves a course that can be saved, unless it reorders', () => {
     holds(safeSteps, (steps) => expect(courseProblems(steps.reduce(apply, square()))).toEqual({}));
