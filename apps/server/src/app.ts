@@ -1,11 +1,7 @@
 import swagger from '@fastify/swagger';
 import { ApiError, SERVER_TIME_HEADER } from '@orienteering/core';
 import Fastify, { LogController, type FastifyInstance, type RouteOptions } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import { serveAccount } from './account/routes.ts';
 import { serveBilling } from './billing/routes.ts';
 import type { Context } from './context.ts';
@@ -16,6 +12,7 @@ import { authenticateRequests } from './http/authenticate.ts';
 import { sendError } from './http/errors.ts';
 import { serveMeta } from './http/meta.ts';
 import { addSecurityHeaders, limitRequestRate } from './http/protections.ts';
+import { compileValidator } from './http/validation.ts';
 import { serveWebApp } from './http/webApp.ts';
 import { serveInfo } from './info.ts';
 import { serveLive } from './live/routes.ts';
@@ -65,7 +62,7 @@ export async function buildApp(
     requestTimeout: 10 * 60_000,
   });
   if (onRoute) app.addHook('onRoute', onRoute);
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) =>

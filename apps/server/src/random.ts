@@ -1,4 +1,5 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import type { RandomSource } from '@orienteering/core';
 
 export function randomSecret(bytes = 32): string {
   return randomBytes(bytes).toString('base64url');
@@ -8,3 +9,5 @@ export function randomSecret(bytes = 32): string {
 export function digestOf(text: string): string {
   return createHash('sha256').update(text).digest('base64url');
 }
+
+export const RANDOM: RandomSource = { id: randomUUID, secret: () => randomSecret(12) };

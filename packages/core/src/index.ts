@@ -12,6 +12,7 @@ export * from './geo/coordinates.ts';
 export * from './geo/distance.ts';
 export * from './limits.ts';
 export * from './plans.ts';
+export * from './policy/index.ts';
 export * from './race/evidence.ts';
 export * from './race/fix.ts';
 export * from './race/nearMiss.ts';

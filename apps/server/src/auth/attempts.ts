@@ -31,10 +31,11 @@ export async function countAttempt(
 ): Promise<void> {
   const { db } = context;
   const now = context.now();
-  await db.deleteFrom('attempts').where('resets_at', '<=', now).execute();
+  const key = attemptKey(limit, who);
+  await db.deleteFrom('attempts').where('key', '=', key).where('resets_at', '<=', now).execute();
   const { count, resets_at } = await db
     .insertInto('attempts')
-    .values({ key: attemptKey(limit, who), count: 1, resets_at: now + limit.periodMs })
+    .values({ key, count: 1, resets_at: now + limit.periodMs })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet((eb) => ({ count: eb('attempts.count', '+', 1) })),
     )

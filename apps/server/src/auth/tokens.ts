@@ -24,11 +24,6 @@ export async function issueToken(
 ): Promise<string> {
   const token = randomSecret();
   await db
-    .deleteFrom('tokens')
-    .where('user_id', '=', userId)
-    .where('expires_at', '<=', now)
-    .execute();
-  await db
     .insertInto('tokens')
     .values({
       hash: digestOf(token),

@@ -22,8 +22,9 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   if (error.validation) return refusalOfFields(error.validation);
   const status = error.statusCode ?? 500;
   if (status === 413) {
-    const megabytes = request.routeOptions.bodyLimit / 2 ** 20;
-    return new ApiError('too_large', `This request may hold at most ${megabytes} MB.`);
+    const kilobytes = request.routeOptions.bodyLimit / 1024;
+    const limit = kilobytes < 1024 ? `${kilobytes} kB` : `${kilobytes / 1024} MB`;
+    return new ApiError('too_large', `This request may hold at most ${limit}.`);
   }
   if (status === 415) return new ApiError('unsupported_type', 'This content type is not accepted.');
   if (status < 500) return new ApiError('invalid', 'The request is malformed.');

@@ -108,6 +108,24 @@ const runEndSchema = z.object({
     )
     .max(MOST_RUNNER_ACTIONS),
 });
+export type RunEnd = z.infer<typeof runEndSchema>;
+
+const punchUploadSchema = z.object({
+  ...recordingShape,
+  controlId: idSchema,
+  atMs: raceTimeSchema,
+  method: z.enum(['gps', 'qr']),
+  distanceM: z.number().min(0).max(50).nullable(),
+  /** With `qr`: what was scanned. The server checks its secret. */
+  qrText: qrTextSchema.optional(),
+});
+export type PunchUpload = z.infer<typeof punchUploadSchema>;
+
+const trackSchema = z.object({
+  lengthM: z.int(),
+  points: z.array(z.tuple([z.int(), z.number(), z.number()])),
+});
+export type Track = z.infer<typeof trackSchema>;
 
 const upload = <Path extends string, Body extends z.ZodType>(
   path: Path,
@@ -134,15 +152,7 @@ export const runRoutes = {
   uploadPunch: upload(
     '/participants/:id/punches',
     'Report a punch. A control that is already punched gives 409 `duplicate_punch`',
-    z.object({
-      ...recordingShape,
-      controlId: idSchema,
-      atMs: raceTimeSchema,
-      method: z.enum(['gps', 'qr']),
-      distanceM: z.number().min(0).max(50).nullable(),
-      /** With `qr`: what was scanned. The server checks its secret. */
-      qrText: qrTextSchema.optional(),
-    }),
+    punchUploadSchema,
   ),
   uploadTrack: upload(
     '/participants/:id/track',
@@ -179,10 +189,7 @@ export const runRoutes = {
     path: '/participants/:id/track',
     summary: 'The cleaned track up to the finish, as `[atMs, lat, lon]`',
     params: idParams,
-    reply: z.object({
-      lengthM: z.int(),
-      points: z.array(z.tuple([z.int(), z.number(), z.number()])),
-    }),
+    reply: trackSchema,
   },
   getReview: {
     method: 'GET',

@@ -1,0 +1,6 @@
+export * from './access.ts';
+export * from './courseChanges.ts';
+export * from './eventChanges.ts';
+export * from './review.ts';
+export * from './runRecord.ts';
+export * from './standing.ts';
