@@ -6,7 +6,6 @@ import { serveAccount } from './account/routes.ts';
 import { serveBilling } from './billing/routes.ts';
 import type { Context } from './context.ts';
 import { serveCourses } from './courses/routes.ts';
-import { serveDemo } from './demo/routes.ts';
 import { serveEvents } from './events/routes.ts';
 import { authenticateRequests } from './http/authenticate.ts';
 import { sendError } from './http/errors.ts';
@@ -36,7 +35,6 @@ const AREAS = [
   serveLive,
   serveStrava,
   serveBilling,
-  serveDemo,
   serveWebApp,
   sweepRegularly,
 ];

@@ -10,8 +10,11 @@ const SWEEP_INTERVAL_MS = 10 * 60_000;
 export async function sweep(context: Context): Promise<void> {
   const { db } = context;
   const now = context.now();
-  await db.deleteFrom('tokens').where('expires_at', '<=', now).execute();
+  for (const table of ['tokens', 'magic_links', 'strava_states'] as const) {
+    await db.deleteFrom(table).where('expires_at', '<=', now).execute();
+  }
   await db.deleteFrom('attempts').where('resets_at', '<=', now).execute();
+
   await db
     .deleteFrom('live_positions')
     .where(({ eb, or, not, exists, selectFrom }) => {

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app.ts';
+import { seedDemo } from '../demo/seed.ts';
 import type { Settings } from '../settings.ts';
 import { openConfiguredDatabase } from './database.ts';
 
@@ -30,10 +31,12 @@ export async function serve(settings: Settings): Promise<void> {
   await app.ready();
   const stopAsked = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   try {
+    const demoEvent = settings.demo && (await seedDemo(app, context));
     await app.listen({ port: settings.port, host: settings.host }).catch((error) => {
       throw explainListenFailure(error, settings);
     });
     console.log(`GPS Orienteering is at ${settings.publicUrl}`);
+    if (demoEvent) console.log(`Demo mode. The practice event's code is ${demoEvent.code}`);
     await stopAsked;
   } finally {
     await drain(app);

@@ -1,4 +1,5 @@
-import { ApiError, isPresumedAbandoned, planAt, refuseIfNeeded } from '@orienteering/core';
+import { ApiError, isMember, notFound, planAt, refuseIfNeeded } from '@orienteering/core';
+import { requireOwnRaceOver, shownStatus } from '@orienteering/core';
 import type { Context } from '../context.ts';
 import { TRACKED_STATUSES } from './positions.ts';
 
@@ -42,9 +43,7 @@ export async function loadSenderCheck(
   return ({ tokenHash, participantId }) => {
     const run = runsById.get(participantId);
     if (!userIds.has(tokenHash)) throw signedOut();
-    if (!run || run.user_id !== userIds.get(tokenHash)) {
-      throw new ApiError('forbidden', 'You have no such run in an event.');
-    }
+    if (!run || run.user_id !== userIds.get(tokenHash)) throw notFound('run');
     if (!run.live_enabled) throw liveIsOff();
     if (!TRACKED_STATUSES.includes(run.status))
       throw new ApiError('forbidden', 'This run has ended.');
@@ -73,24 +72,25 @@ export async function loadFollowerCheck(
       join.onRef('participants.user_id', '=', 'users.id').on('participants.event_id', '=', eventId),
     )
     .select(['hash', 'users.id', 'premium_until', 'status', 'last_news_at'])
-    .select('followers.user_id as follower_id')
+    .select(['participants.id as run_id', 'followers.user_id as follower_id'])
     .execute();
   const viewersByHash = new Map(viewers.map((viewer) => [viewer.hash, viewer]));
 
   return (tokenHash) => {
     const viewer = viewersByHash.get(tokenHash);
     if (!viewer) throw signedOut();
-    if (!event) throw new ApiError('not_found', 'There is no such event.');
-    if (event.owner_id !== viewer.id && !viewer.follower_id && !viewer.status) {
-      throw new ApiError('forbidden', 'Join this event with its code first.');
-    }
+    if (!event) throw notFound('event');
+    const run = { status: viewer.status!, lastNewsAt: viewer.last_news_at! };
+    const role = {
+      isOwner: event.owner_id === viewer.id,
+      isFollower: viewer.follower_id !== null,
+      myRun: viewer.run_id
+        ? { id: viewer.run_id, status: shownStatus(run, event.closes_at, now) }
+        : null,
+    };
+    if (!isMember(role)) throw notFound('event');
+    if (planAt(viewer.premium_until, now) === 'free') refuseIfNeeded('live');
     if (!event.live_enabled) throw liveIsOff();
-    refuseIfNeeded(planAt(viewer.premium_until, now) === 'premium' ? null : 'live');
-    if (
-      viewer.status === 'running' &&
-      !isPresumedAbandoned({ closesAt: event.closes_at }, viewer.last_news_at!, now)
-    ) {
-      throw new ApiError('own_race_on', 'Finish your own race first.');
-    }
+    requireOwnRaceOver(role);
   };
 }

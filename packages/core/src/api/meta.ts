@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { latLngShape } from '../fields.ts';
 import { storeSchema } from './billing.ts';
 import { tileRangeSchema } from './maps.ts';
 import { acknowledgementSchema, type RouteTable } from './route.ts';
@@ -8,7 +9,7 @@ export const serverInfoSchema = z.object({
   /** Where join links point. */
   publicUrl: z.string(),
   /** Only in demo mode. */
-  demo: z.object({ eventCode: z.string() }).nullable(),
+  demo: z.object({ eventCode: z.string(), centre: z.object(latLngShape) }).nullable(),
   baseLayer: tileRangeSchema.extend({ attribution: z.string() }).nullable(),
   magicLinks: z.boolean(),
   strava: z.boolean(),
