@@ -2,6 +2,7 @@ import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { PALETTES, type Palette } from './palette';
 import { DESK_WIDTH } from './scales';
 
+export * from './mapColors';
 export * from './palette';
 export * from './scales';
 

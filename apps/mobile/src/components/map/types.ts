@@ -55,6 +55,8 @@ export interface CourseMapViewProps {
   course: DrawnCourse;
   /** The organiser's own map. */
   map?: CourseMap | null;
+  /** Where to open when there is neither a point of the course nor a map. */
+  openAt?: readonly LatLng[];
   showPunchCircles?: boolean;
   punchedSeqs?: readonly number[];
   missedSeqs?: readonly number[];

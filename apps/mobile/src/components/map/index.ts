@@ -1,0 +1,4 @@
+export * from './CourseMapView';
+export * from './CourseThumbnail';
+export * from './MapLayout';
+export type * from './types';

@@ -1,0 +1,1 @@
+export { browserShelf as shelf } from './browserShelf';

@@ -1,0 +1,76 @@
+import { BASE_TILE_PATH, MAP_TILE_PATH } from '@orienteering/core';
+import type { Bounds, CourseMap, ServerInfo } from '@orienteering/core';
+import { clamp, cornersOf, project, TILE_PX } from '../../utils/mercator';
+
+export interface TileSource {
+  /** Also its folder in the cache. */
+  id: string;
+  /** On our server, with `:z`, `:x` and `:y` to fill in. */
+  path: string;
+  bounds: Bounds;
+  minZoom: number;
+  maxZoom: number;
+}
+
+export interface TileSources {
+  base: TileSource | null;
+  own: TileSource | null;
+}
+
+export interface Tile {
+  source: TileSource;
+  z: number;
+  x: number;
+  y: number;
+}
+
+export function tileSourcesOf(
+  map: CourseMap | null | undefined,
+  baseLayer: ServerInfo['baseLayer'] | undefined,
+): TileSources {
+  return {
+    base: baseLayer ? { ...baseLayer, id: 'base', path: BASE_TILE_PATH } : null,
+    own: map?.tiles
+      ? { ...map.tiles, id: `map-${map.id}`, path: MAP_TILE_PATH.replace(':id', map.id) }
+      : null,
+  };
+}
+
+/** Bottom layer first. */
+export function listSources({ base, own }: TileSources): TileSource[] {
+  return [base, own].filter((source) => source !== null);
+}
+
+/** The layout in which react-native-maps looks for files. */
+export function tileKey({ source, z, x, y }: Tile): string {
+  return `${source.id}/${z}/${x}/${y}`;
+}
+
+export function tilePath({ source, z, x, y }: Tile): string {
+  return source.path.replace(':z/:x/:y', `${z}/${x}/${y}`);
+}
+
+function tileBox(bounds: Bounds, z: number): Record<'left' | 'top' | 'right' | 'bottom', number> {
+  const [northWest, southEast] = cornersOf(bounds);
+  const [from, to] = [project(northWest, z), project(southEast, z)];
+  const row = (y: number): number => clamp(Math.floor(y / TILE_PX), 0, 2 ** z - 1);
+  const column = (x: number): number => Math.floor(x / TILE_PX);
+  return { left: column(from.x), top: row(from.y), right: column(to.x), bottom: row(to.y) };
+}
+
+/** The source's tiles that touch an area, one at a time, since a wide area has millions. */
+export function* tilesIn(source: TileSource, area: Bounds, z: number): Generator<Tile> {
+  const wanted = tileBox(area, z);
+  const covered = tileBox(source.bounds, z);
+  const columns = 2 ** z;
+  const bottom = Math.min(wanted.bottom, covered.bottom);
+  // Either box may reach over the date line.
+  for (const turn of [0, -columns, columns]) {
+    const right = Math.min(wanted.right, covered.right + turn);
+    for (let x = Math.max(wanted.left, covered.left + turn); x <= right; x++) {
+      for (let y = Math.max(wanted.top, covered.top); y <= bottom; y++) {
+        yield { source, z, x: (x + columns) % columns, y };
+      }
+    }
+  }
+}
