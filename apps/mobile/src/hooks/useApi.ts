@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import { showToast } from '../components/kit';
 import { api } from '../services/api';
 import { documentsOf } from '../services/documents';
+import { queryClient } from '../services/queryClient';
 import { session } from '../services/session';
 import { describeError } from '../utils/format';
 
@@ -23,6 +24,8 @@ const KEPT_OFFLINE: ReadonlySet<RouteName> = new Set([
   'listMyRuns',
 ]);
 
+const keptCopies = () => documentsOf(session.get().user?.id ?? 'device');
+
 function call<Name extends RouteName>(name: Name, input: InputOf<Name>): Promise<ReplyOf<Name>> {
   return (api[name] as (input: unknown) => Promise<ReplyOf<Name>>)(input);
 }
@@ -35,7 +38,7 @@ export function apiQuery<Name extends RouteName>(
   const queryKey = [name, input];
   if (!KEPT_OFFLINE.has(name)) return { queryKey, queryFn: () => call(name, input) };
 
-  const copies = documentsOf(session.get().user?.id ?? 'device');
+  const copies = keptCopies();
   const copyName = JSON.stringify(queryKey);
   return {
     queryKey,
@@ -52,6 +55,17 @@ export function apiQuery<Name extends RouteName>(
       }
     },
   };
+}
+
+/** Keeps what an action answered as the reply to a GET, so that it opens at once and offline. */
+export function keepReply<Name extends RouteName>(
+  name: Name,
+  input: InputOf<Name>,
+  reply: ReplyOf<Name>,
+): void {
+  const queryKey = [name, input];
+  keptCopies().write(JSON.stringify(queryKey), reply);
+  queryClient.setQueryData(queryKey, reply);
 }
 
 export function useApiQuery<Name extends RouteName>(

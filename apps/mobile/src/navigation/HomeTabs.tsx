@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/kit';
+import { useFreshAccount } from '../hooks/useFreshAccount';
 import { AccountTab } from '../screens/account/AccountTab';
 import { MyCoursesTab } from '../screens/courses/MyCoursesTab';
 import { EventsTab } from '../screens/events/EventsTab';
@@ -31,6 +32,7 @@ export function HomeTabs(): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  useFreshAccount();
   return (
     <Tabs.Navigator
       screenOptions={({ route: { name } }) => ({

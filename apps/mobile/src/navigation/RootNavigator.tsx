@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useObserved } from '../hooks/useObserved';
+import { InvitedScreen } from '../screens/auth/InvitedScreen';
 import { MagicLinkScreen } from '../screens/auth/MagicLinkScreen';
 import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -49,11 +50,7 @@ export function RootNavigator(): ReactElement {
       }}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        // A join link opened while signed out still leads to its event after sign-in.
-        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         {signedIn ? (
           <Stack.Group navigationKey={user.id}>
             <Stack.Screen name="Home" component={HomeTabs} />
@@ -79,6 +76,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Group>
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="SignUp" component={SignUpScreen} />
+            <Stack.Screen name="Join" component={InvitedScreen} />
           </Stack.Group>
         )}
         <Stack.Screen name="MagicLink" component={MagicLinkScreen} />

@@ -7,6 +7,7 @@ export * from './Detail';
 export * from './Dialog';
 export * from './EmptyState';
 export * from './FieldFrame';
+export * from './FormError';
 export * from './FormTextField';
 export * from './Icon';
 export * from './IconButton';

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText, Card, Page, PageScroll } from '../../components/kit';
+import { Logo } from '../../components/Logo';
+import { space } from '../../theme';
+
+interface AuthPageProps {
+  title: string;
+  /** The way to the other sign-in screens, under the card. */
+  below?: ReactNode;
+  children: ReactNode;
+}
+
+export function AuthPage({ title, below, children }: AuthPageProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Page>
+      <PageScroll>
+        <View style={[styles.column, { paddingTop: useSafeAreaInsets().top }]}>
+          <View style={styles.brand}>
+            <Logo size={56} />
+            <AppText variant="figure" centred>
+              {t('common.appName')}
+            </AppText>
+            <AppText ink="muted" centred>
+              {t('auth.tagline')}
+            </AppText>
+          </View>
+          <Card style={styles.card}>
+            <AppText variant="title" role="heading">
+              {title}
+            </AppText>
+            {children}
+          </Card>
+          <View style={styles.below}>{below}</View>
+        </View>
+      </PageScroll>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+  },
+  brand: { alignItems: 'center', gap: space.xs, marginBottom: space.sm },
+  card: { padding: space.xl },
+  below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+});

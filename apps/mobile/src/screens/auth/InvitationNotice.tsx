@@ -1,0 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/kit';
+import { invitation } from '../../services/invitation';
+
+export function InvitationNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const code = useIsFocused() && invitation.code();
+  return code ? <Notice icon="flag-outline" message={t('auth.invited', { code })} /> : null;
+}
