@@ -1,8 +1,6 @@
-import { ApiError } from '@orienteering/core';
+import { ApiError, invalidFields } from '@orienteering/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { TooManyAttempts } from '../auth/attempts.ts';
-
-const MOST_FIELDS = 50;
 
 /** The database is restarting, busy, full or out of reach: the same request may work later. */
 const PASSING_FAULT =
@@ -10,11 +8,8 @@ const PASSING_FAULT =
 const LOST_CONNECTION = /^Connection terminated|is not queryable|timeout exceeded when trying to/;
 
 function refusalOfFields(issues: NonNullable<FastifyError['validation']>): ApiError {
-  const fields: Record<string, string> = {};
-  for (const { instancePath, message } of issues.slice(0, MOST_FIELDS)) {
-    fields[instancePath.slice(1).replaceAll('/', '.')] ??= message ?? 'This is not valid.';
-  }
-  return new ApiError('invalid', Object.values(fields)[0]!, { fields });
+  const dotted = (pointer: string): string => pointer.slice(1).replaceAll('/', '.');
+  return invalidFields(issues.map((issue) => [dotted(issue.instancePath), issue.message!]));
 }
 
 function toApiError(error: FastifyError, request: FastifyRequest): ApiError {

@@ -72,6 +72,15 @@ export function isApiError(error: unknown, ...codes: ErrorCode[]): error is ApiE
   return error instanceof ApiError && (codes.length === 0 || codes.includes(error.code));
 }
 
+const MOST_FIELDS = 50;
+
+/** Keeps the first fault of each field, and speaks of the first field. */
+export function invalidFields(faults: [path: string, message: string][]): ApiError {
+  const fields: Record<string, string> = {};
+  for (const [path, message] of faults.slice(0, MOST_FIELDS)) fields[path] ??= message;
+  return new ApiError('invalid', faults[0]![1], { fields });
+}
+
 const PREMIUM_MESSAGES: Record<PremiumFeature, string> = {
   moreCourses: 'The free plan has one course. Archive it, or upgrade for more.',
   courseTypes: 'Free order, rogaining and scatter courses need Premium.',
