@@ -10,5 +10,6 @@ export const LIMITS = {
   mapFileBytes: 50 * MEGABYTE,
   mapUnpackedBytes: 200 * MEGABYTE,
   mapPixels: 100_000_000,
+  mapsPerOwner: 50,
   comparedTracks: 4,
 } as const;

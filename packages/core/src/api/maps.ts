@@ -16,6 +16,7 @@ export const tileRangeSchema = z.object({
   minZoom: z.int(),
   maxZoom: z.int(),
 });
+export type TileRange = z.infer<typeof tileRangeSchema>;
 
 /** An organiser's own map. */
 export const mapSchema = z.object({
@@ -40,6 +41,20 @@ export const MAP_UPLOAD_PATH = '/maps';
 export const MAP_UPLOAD_TYPE = 'application/vnd.google-earth.kmz';
 export const MAP_TILE_PATH = '/maps/:id/tiles/:z/:x/:y';
 export const BASE_TILE_PATH = '/base-tiles/:z/:x/:y';
+
+/** The name is usually a file's, which the organiser did not type, so it is tidied, not refused. */
+export const mapUploadQuerySchema = z.object({
+  name: z
+    .string()
+    .overwrite(
+      (name) =>
+        name
+          .slice(0, 60)
+          .replace(/[\p{Cc}\p{Cs}]/gu, ' ')
+          .trim() || 'Map',
+    )
+    .default('Map'),
+});
 
 export const mapRoutes = {
   listMaps: {
