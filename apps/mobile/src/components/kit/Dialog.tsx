@@ -50,7 +50,7 @@ export function DialogHost(): ReactElement | null {
   if (!question) return null;
   return (
     <Sheet title={question.title} onClose={() => question.answer(null)}>
-      {question.message && <AppText ink="muted">{question.message}</AppText>}
+      {!!question.message && <AppText ink="muted">{question.message}</AppText>}
       {question.options.map(({ value, label, look = 'secondary', icon }) => (
         <Button key={label} {...{ label, look, icon }} onPress={() => question.answer(value)} />
       ))}

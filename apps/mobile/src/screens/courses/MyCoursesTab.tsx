@@ -1,10 +1,149 @@
-import type { ReactElement } from 'react';
-import { Page, Spinner } from '../../components/kit';
+import type { CourseSummary } from '@orienteering/core';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Chips,
+  EmptyState,
+  Notice,
+  Page,
+  PageList,
+  QueryState,
+  Row,
+  TextField,
+} from '../../components/kit';
+import { useApiQuery } from '../../hooks/useApi';
+import { space } from '../../theme';
+import { CourseListItem } from './CourseListItem';
+import { useCourseMenu } from './useCourseMenu';
+import { isActive, useCreateCourse } from './useCreateCourse';
+import { useHasUnsavedWork } from './useHasUnsavedWork';
+
+const SHELVES = ['current', 'archived'] as const;
+const SEARCH_FROM_COUNT = 5;
+
+const plain = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 
 export function MyCoursesTab(): ReactElement {
+  const { t } = useTranslation();
+  const query = useApiQuery('listCourses', {});
   return (
-    <Page title="">
-      <Spinner />
+    <Page title={t('common.tabs.MyCourses')}>
+      {query.data ? (
+        <CourseList courses={query.data.courses} refresh={query.refetch} />
+      ) : (
+        <QueryState query={query} />
+      )}
     </Page>
   );
 }
+
+interface CourseListProps {
+  courses: CourseSummary[];
+  refresh: () => Promise<unknown>;
+}
+
+function CourseList({ courses, refresh }: CourseListProps): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const create = useCreateCourse();
+  const importFile = useCreateCourse('ImportCourses');
+  const showMenu = useCourseMenu();
+  const hasUnsavedCourse = useHasUnsavedWork(null);
+  const [search, setSearch] = useState('');
+  const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('current');
+  const [refreshing, setRefreshing] = useState(false);
+
+  const hasArchive = !courses.every(isActive);
+  const showsArchive = hasArchive && shelf === 'archived';
+  const wanted = plain(search.trim());
+  const shown = courses.filter(
+    (course) =>
+      isActive(course) !== showsArchive && (!wanted || plain(course.name).includes(wanted)),
+  );
+  const buttons = (grow?: number): ReactElement => (
+    <>
+      <Button icon="add" label={t('courses.create')} grow={grow} onPress={create} />
+      <Button
+        look="outline"
+        icon="document-outline"
+        label={t('courses.import')}
+        grow={grow}
+        onPress={importFile}
+      />
+    </>
+  );
+
+  return (
+    <PageList
+      data={shown}
+      keyExtractor={({ id }) => id}
+      refreshing={refreshing}
+      onRefresh={() => {
+        setRefreshing(true);
+        void refresh().finally(() => setRefreshing(false));
+      }}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {hasUnsavedCourse && (
+            <Notice tone="warning" message={t('courses.unsavedCourse')}>
+              <Button
+                look="outline"
+                label={t('courses.resume')}
+                onPress={() => navigate('CourseEditor')}
+              />
+            </Notice>
+          )}
+          {courses.length > 0 && <Row>{buttons(1)}</Row>}
+          {(courses.length >= SEARCH_FROM_COUNT || !!search) && (
+            <TextField
+              hideLabel
+              icon="search"
+              label={t('courses.search')}
+              placeholder={t('courses.search')}
+              autoCorrect={false}
+              value={search}
+              onChangeText={setSearch}
+            />
+          )}
+          {hasArchive && (
+            <Chips
+              label={t('courses.shelf.label')}
+              options={SHELVES.map((value) => ({ value, label: t(`courses.shelf.${value}`) }))}
+              value={shelf}
+              onChange={setShelf}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        wanted ? (
+          <EmptyState
+            icon="search"
+            title={t('courses.noMatch')}
+            message={t('courses.noMatchAdvice')}
+          />
+        ) : (
+          <EmptyState
+            icon="map-outline"
+            title={t(hasArchive ? 'courses.allArchived' : 'courses.empty')}
+            message={t('courses.emptyAdvice')}
+          >
+            {courses.length === 0 && buttons()}
+          </EmptyState>
+        )
+      }
+      renderItem={({ item }) => (
+        <CourseListItem
+          course={item}
+          onOpen={() => navigate('CourseEditor', { courseId: item.id })}
+          onMenu={(hasUnsavedWork) => showMenu(item, hasUnsavedWork)}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.md } });

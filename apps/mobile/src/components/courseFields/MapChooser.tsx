@@ -1,0 +1,120 @@
+import { LIMITS, type CourseMap } from '@orienteering/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAction } from '../../hooks/useApi';
+import { api } from '../../services/api';
+import { pickFile } from '../../services/pickFile';
+import { space } from '../../theme';
+import { describeError, formatDay } from '../../utils/format';
+import {
+  askToConfirm,
+  AppText,
+  Button,
+  IconButton,
+  ListRow,
+  Notice,
+  ProgressBar,
+  Row,
+} from '../kit';
+import { useOwnMaps } from './useOwnMaps';
+
+interface MapChooserProps {
+  mapId: string | null;
+  onChange: (mapId: string | null) => void;
+}
+
+/** The owner's maps to choose from, and the upload of another. */
+export function MapChooser({ mapId, onChange }: MapChooserProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useOwnMaps();
+  const maps = query.data?.maps ?? [];
+  const [sending, setSending] = useState('');
+  const upload = useAction(
+    async () => {
+      const file = await pickFile(LIMITS.mapFileBytes);
+      if (!file) return;
+      setSending(file.name);
+      onChange((await api.uploadMap(file)).id);
+    },
+    { onError: undefined, onSettled: () => setSending('') },
+  );
+  const remove = useAction(async ({ id }: CourseMap) => {
+    await api.deleteMap({ params: { id } });
+    if (id === mapId) onChange(null);
+  });
+
+  async function confirmRemoval(map: CourseMap): Promise<void> {
+    const agreed =
+      map.status === 'failed' ||
+      (await askToConfirm({
+        title: t('courses.deleteQuestion', { name: map.name }),
+        message: t('editor.map.deleteEffect'),
+        confirmLabel: t('common.delete'),
+        destructive: true,
+      }));
+    if (agreed) remove.mutate(map);
+  }
+
+  const choice = (id: string | null, title: string, detail?: string): ReactElement => (
+    <View style={styles.choice}>
+      <ListRow
+        role="radio"
+        aria-checked={id === mapId}
+        icon={id === mapId ? 'radio-button-on' : 'radio-button-off'}
+        trailing={null}
+        {...{ title, detail }}
+        onPress={() => onChange(id)}
+      />
+    </View>
+  );
+  const failure = upload.error ?? query.error;
+
+  return (
+    <View style={styles.chooser}>
+      {maps.length > 0 && (
+        <View role="radiogroup" aria-label={t('editor.map.title')} style={styles.maps}>
+          <Row>{choice(null, t('editor.map.none'))}</Row>
+          {maps.map((map) => (
+            <View key={map.id} style={styles.maps}>
+              <Row>
+                {choice(
+                  map.id,
+                  map.name,
+                  t(`editor.map.${map.status}`, { day: formatDay(map.createdAt) }),
+                )}
+                <IconButton
+                  icon="trash-outline"
+                  ink="muted"
+                  label={t('editor.map.delete', { name: map.name })}
+                  onPress={() => confirmRemoval(map)}
+                />
+              </Row>
+              {map.status === 'processing' && (
+                <ProgressBar label={t('editor.map.processing')} share={map.progress} />
+              )}
+              {!!map.failure && <Notice tone="danger" message={map.failure} />}
+            </View>
+          ))}
+        </View>
+      )}
+      {failure && <Notice tone="danger" message={describeError(failure)} />}
+      <Button
+        look="outline"
+        icon="cloud-upload-outline"
+        label={t('editor.map.upload')}
+        busy={!!sending}
+        onPress={upload.mutate}
+      />
+      <AppText variant="caption" ink="muted" aria-live="polite">
+        {sending ? t('editor.map.sending', { name: sending }) : t('editor.map.advice')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chooser: { gap: space.sm },
+  maps: { gap: space.xs },
+  choice: { flex: 1 },
+});

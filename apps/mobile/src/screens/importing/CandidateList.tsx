@@ -1,0 +1,156 @@
+import { courseDraftSchema, courseProblems, LIMITS } from '@orienteering/core';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CourseFields } from '../../components/courseFields/CourseFields';
+import { MapChooser } from '../../components/courseFields/MapChooser';
+import {
+  AppText,
+  Button,
+  Card,
+  Notice,
+  Page,
+  PageList,
+  Row,
+  Sheet,
+  showToast,
+} from '../../components/kit';
+import { useIsPremium } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useApi';
+import { openUpgrade } from '../../navigation/navigationRef';
+import type { ScreenProps } from '../../navigation/routes';
+import { api } from '../../services/api';
+import { space } from '../../theme';
+import { CandidateCard } from './CandidateCard';
+import type { Candidate, ImportPreview } from './readCandidates';
+
+interface CandidateListProps {
+  preview: ImportPreview;
+  onPickAnother: () => void;
+}
+
+export function CandidateList({ preview, onPickAnother }: CandidateListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<ScreenProps<'ImportCourses'>['navigation']>();
+  const isPremium = useIsPremium();
+  // In a browser the sheet would cover Upgrade, which a course type can open.
+  const isFocused = useIsFocused();
+  const [candidates, setCandidates] = useState(preview.candidates);
+  const [mapId, setMapId] = useState<string | null>(null);
+  const [editedId, setEditedId] = useState<string | null>(null);
+  const chosen = candidates.filter((each) => each.chosen);
+  const edited = candidates.find(({ id }) => id === editedId);
+  const changeEach = (change: (candidate: Candidate) => Partial<Candidate> | false): void =>
+    setCandidates((all) => all.map((each) => ({ ...each, ...change(each) })));
+
+  const save = useAction(api.importCourses, {
+    onSuccess({ ids }) {
+      showToast(t('importing.done', { count: ids.length }));
+      if (ids.length === 1) navigation.replace('CourseEditor', { courseId: ids[0] });
+      else navigation.popTo('Home', { screen: 'MyCourses' });
+    },
+  });
+
+  function submit(): void {
+    const faulty = chosen.find(({ course }) => !courseDraftSchema.safeParse(course).success);
+    if (faulty) return setEditedId(faulty.id);
+    const courses = chosen.map(({ id, course }) => ({
+      ...courseDraftSchema.parse(course),
+      id,
+      mapId,
+    }));
+    save.mutate({ body: { courses } });
+  }
+
+  const header = (
+    <View style={styles.stack}>
+      <Row>
+        <AppText variant="heading" numberOfLines={2} style={styles.fill}>
+          {preview.fileName}
+        </AppText>
+        <Button look="plain" label={t('importing.another')} onPress={onPickAnother} />
+      </Row>
+      {preview.notes.length > 0 && (
+        <Notice title={t('importing.notes')} message={preview.notes.join('\n')} />
+      )}
+      <Card title={t('editor.map.title')}>
+        <MapChooser mapId={mapId} onChange={setMapId} />
+      </Card>
+      {candidates.length > 1 && !isPremium && (
+        <Notice icon="diamond-outline" message={t('importing.oneOnly')}>
+          <Button
+            look="outline"
+            label={t('importing.upgrade')}
+            onPress={() => openUpgrade('moreCourses')}
+          />
+        </Notice>
+      )}
+      <Row>
+        <AppText variant="heading" role="heading" style={styles.fill}>
+          {t('importing.found', { count: candidates.length })}
+        </AppText>
+        {candidates.length > 1 && isPremium && (
+          <Button
+            look="plain"
+            label={t(chosen.length < candidates.length ? 'importing.all' : 'importing.none')}
+            onPress={() => changeEach(() => ({ chosen: chosen.length < candidates.length }))}
+          />
+        )}
+      </Row>
+    </View>
+  );
+  const isTooMany = chosen.length > LIMITS.coursesPerImport;
+
+  return (
+    <>
+      <Page
+        title={t('importing.title')}
+        footer={
+          <Button
+            label={
+              isTooMany
+                ? t('importing.tooMany', { most: LIMITS.coursesPerImport })
+                : t('importing.submit', { count: chosen.length })
+            }
+            disabled={chosen.length === 0 || isTooMany}
+            busy={save.isPending}
+            onPress={submit}
+          />
+        }
+      >
+        <PageList
+          data={candidates}
+          keyExtractor={({ id }) => id}
+          ListHeaderComponent={header}
+          renderItem={({ item }) => (
+            <CandidateCard
+              course={item.course}
+              chosen={item.chosen}
+              onToggle={() =>
+                changeEach((each) => ({
+                  chosen: each.id === item.id ? !each.chosen : each.chosen && isPremium,
+                }))
+              }
+              onEdit={() => setEditedId(item.id)}
+            />
+          )}
+        />
+      </Page>
+      {edited && isFocused && (
+        <Sheet title={t('importing.details')} onClose={() => setEditedId(null)}>
+          <CourseFields
+            course={edited.course}
+            problems={courseProblems(edited.course)}
+            onEdit={(change) =>
+              changeEach(({ id, course }) => id === edited.id && { course: change(course) })
+            }
+          />
+          <Button label={t('common.done')} onPress={() => setEditedId(null)} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: space.md }, fill: { flex: 1 } });
