@@ -6,6 +6,7 @@ import { serveAccount } from './account/routes.ts';
 import { serveBilling } from './billing/routes.ts';
 import type { Context } from './context.ts';
 import { serveCourses } from './courses/routes.ts';
+import { serveDemoQrCodes } from './demo/qrCodes.ts';
 import { serveEvents } from './events/routes.ts';
 import { authenticateRequests } from './http/authenticate.ts';
 import { sendError } from './http/errors.ts';
@@ -35,6 +36,7 @@ const AREAS = [
   serveLive,
   serveStrava,
   serveBilling,
+  serveDemoQrCodes,
   serveWebApp,
   sweepRegularly,
 ];

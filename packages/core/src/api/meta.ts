@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { latLngShape } from '../fields.ts';
 import { storeSchema } from './billing.ts';
 import { tileRangeSchema } from './maps.ts';
-import { acknowledgementSchema, type RouteTable } from './route.ts';
+import { acknowledgementSchema, idParams, type RouteTable } from './route.ts';
 
 /** What this server's operator has turned on. */
 export const serverInfoSchema = z.object({
@@ -31,5 +31,12 @@ export const metaRoutes = {
     summary: 'What this server offers',
     public: true,
     reply: serverInfoSchema,
+  },
+  getDemoQrCodes: {
+    method: 'GET',
+    path: '/demo/courses/:id/qr-codes',
+    summary: "In demo mode only: a course's QR codes in order, for the simulated runner to scan",
+    params: idParams,
+    reply: z.object({ codes: z.array(z.string()) }),
   },
 } as const satisfies RouteTable;
