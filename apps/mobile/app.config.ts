@@ -1,10 +1,113 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 
-export default (): ExpoConfig => ({
+const {
+  APP_VARIANT,
+  EXPO_PUBLIC_API_URL = '',
+  GOOGLE_MAPS_API_KEY,
+  ANDROID_PACKAGE = 'org.example.gpsorienteering',
+  IOS_BUNDLE_ID = 'org.example.gpsorienteering',
+} = process.env;
+
+const isDevelopment = APP_VARIANT === 'development';
+
+const LOCATION_IN_USE = 'Your location punches controls and records your track during a race.';
+const LOCATION_ALWAYS =
+  'Your location punches controls while the phone is locked. It is recorded only during a race.';
+
+const config: ExpoConfig = {
   name: 'GPS Orienteering',
   slug: 'gps-orienteering',
   scheme: 'gpsorienteering',
   version: '1.0.0',
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { bundler: 'metro', output: 'single' },
-});
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: IOS_BUNDLE_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: isDevelopment,
+        // Where this key is present, iOS ignores the one above.
+        ...(!isDevelopment && { NSAllowsLocalNetworking: false }),
+      },
+    },
+  },
+  android: {
+    package: ANDROID_PACKAGE,
+    // A backup would carry tracks to Google, and bring back a race that ended long ago.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptiveIcon.png',
+      monochromeImage: './assets/monochromeIcon.png',
+      backgroundColor: '#047857',
+    },
+    // expo-task-manager schedules persisted jobs. Without this, the first fix crashes the app.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED', 'android.permission.VIBRATE'],
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_IN_USE,
+        locationAlwaysAndWhenInUsePermission: LOCATION_ALWAYS,
+        locationAlwaysPermission: LOCATION_ALWAYS,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/notificationIcon.png',
+      },
+    ],
+    [
+      'expo-audio',
+      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'The camera reads the QR code at each control.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+  ],
+};
+
+function requireSecureServer(): void {
+  if (isDevelopment || EXPO_PUBLIC_API_URL.startsWith('https://')) return;
+  throw new Error(
+    'A release build needs EXPO_PUBLIC_API_URL to be an https:// address. ' +
+      'For a development build, set APP_VARIANT=development.',
+  );
+}
+
+function requireMapsKey(): void {
+  if (GOOGLE_MAPS_API_KEY) return;
+  throw new Error(
+    'An Android build needs GOOGLE_MAPS_API_KEY: without it, the first map crashes the app. ' +
+      'Create a key for the Maps SDK for Android in the Google Cloud console.',
+  );
+}
+
+/** The checks run only while a native project is written, so `expo export` needs no settings. */
+export default (): ExpoConfig =>
+  withInfoPlist(
+    withAndroidManifest(config, (android) => {
+      requireMapsKey();
+      requireSecureServer();
+      return android;
+    }),
+    (ios) => {
+      requireSecureServer();
+      return ios;
+    },
+  );

@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePendingRuns } from '../hooks/useLocalRuns';
+import { outbox } from '../services/race';
+import { Button, Notice } from './kit';
+
+/** Shown while the server lacks some of a run: of this event, or by default of any. */
+export function PendingSyncBanner({ eventId }: { eventId?: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const [sending, setSending] = useState(false);
+  const count = usePendingRuns().filter((run) => !eventId || run.eventId === eventId).length;
+  if (count === 0) return null;
+
+  async function sendNow(): Promise<void> {
+    setSending(true);
+    await outbox.wake();
+    setSending(false);
+  }
+
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-upload-outline"
+      title={t('summary.sync.pending')}
+      message={t('summary.sync.pendingMessage', { count })}
+    >
+      <Button label={t('summary.sync.sendNow')} look="outline" busy={sending} onPress={sendNow} />
+    </Notice>
+  );
+}
