@@ -1,4 +1,4 @@
-import { LIMITS, type CourseMap } from '@orienteering/core';
+import { LIMITS, type CourseMap, type LatLng } from '@orienteering/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,15 +17,19 @@ import {
   ProgressBar,
   Row,
 } from '../kit';
-import { useOwnMaps } from './useOwnMaps';
+import { covers, useOwnMaps } from './useOwnMaps';
 
 interface MapChooserProps {
   mapId: string | null;
+  /** Where the course is, if anywhere yet. */
+  start: LatLng | null;
   onChange: (mapId: string | null) => void;
 }
 
+export const MAP_UPLOADS = { mutationKey: ['uploadMap'] };
+
 /** The owner's maps to choose from, and the upload of another. */
-export function MapChooser({ mapId, onChange }: MapChooserProps): ReactElement {
+export function MapChooser({ mapId, start, onChange }: MapChooserProps): ReactElement {
   const { t } = useTranslation();
   const query = useOwnMaps();
   const maps = query.data?.maps ?? [];
@@ -37,7 +41,7 @@ export function MapChooser({ mapId, onChange }: MapChooserProps): ReactElement {
       setSending(file.name);
       onChange((await api.uploadMap(file)).id);
     },
-    { onError: undefined, onSettled: () => setSending('') },
+    { ...MAP_UPLOADS, onError: undefined, onSettled: () => setSending('') },
   );
   const remove = useAction(async ({ id }: CourseMap) => {
     await api.deleteMap({ params: { id } });
@@ -92,6 +96,9 @@ export function MapChooser({ mapId, onChange }: MapChooserProps): ReactElement {
               </Row>
               {map.status === 'processing' && (
                 <ProgressBar label={t('editor.map.processing')} share={map.progress} />
+              )}
+              {map.id === mapId && map.tiles && start && !covers(map, start) && (
+                <Notice tone="warning" message={t('editor.map.elsewhere')} />
               )}
               {!!map.failure && <Notice tone="danger" message={map.failure} />}
             </View>

@@ -1,4 +1,4 @@
-import type { CourseMap } from '@orienteering/core';
+import type { CourseMap, LatLng } from '@orienteering/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { usableData } from '../kit';
 import { useApiQuery } from '../../hooks/useApi';
@@ -24,4 +24,11 @@ export function useOwnMap(mapId: string | null): CourseMap | undefined {
       { enabled: !!mapId, refetchInterval: ({ state }) => pollWhileTiling([state.data]) },
     ),
   );
+}
+
+/** False for a map that is not ready. */
+export function covers({ tiles }: CourseMap, { lat, lon }: LatLng): boolean {
+  if (!tiles) return false;
+  const { south, west, north, east } = tiles.bounds;
+  return lat >= south && lat <= north && lon >= west && lon <= east;
 }

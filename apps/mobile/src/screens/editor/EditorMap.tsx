@@ -21,6 +21,8 @@ interface EditorMapProps {
   placing: Placing | null;
   handle: RefObject<CourseMapHandle | null>;
   onChooseMap: () => void;
+  /** The list takes half of a phone's screen, so what floats over the map steps aside. */
+  compact: boolean;
 }
 
 // The map names a control by its `seq`, and the editor by its index.
@@ -30,9 +32,10 @@ const toPoint = (target: EditTarget): CoursePoint =>
   typeof target === 'number' ? target + 1 : target;
 
 const UNDER_SEARCH = { top: 88 };
+const UNDER_SUMMARY = { top: 24 };
 
 export function EditorMap(props: EditorMapProps): ReactElement {
-  const { course, map, openAt, mode, placing, handle, onChooseMap } = props;
+  const { course, map, openAt, mode, placing, handle, onChooseMap, compact } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const info = useServerInfo();
@@ -44,6 +47,9 @@ export function EditorMap(props: EditorMapProps): ReactElement {
     [type, start, finish, controls, punchRadiusM],
   );
 
+  const insets = compact ? UNDER_SUMMARY : UNDER_SEARCH;
+  const offersMap = !course.mapId && !info?.baseLayer;
+
   async function goToPosition(): Promise<void> {
     setLocating(true);
     const found = await currentPosition().catch(() => undefined);
@@ -53,35 +59,22 @@ export function EditorMap(props: EditorMapProps): ReactElement {
     else showToast(t('editor.noPosition'), 'warning');
   }
 
-  function press(point: CoursePoint): void {
-    const target = toTarget(point);
-    placing?.setMode({ kind: 'selected', target });
-  }
-
   return (
     <View style={styles.fill}>
       <CourseMapView
         ref={handle}
         course={drawn}
         {...{ map, openAt, position }}
-        insets={UNDER_SEARCH}
+        insets={insets}
         showPunchCircles
         selected={mode.kind === 'add' ? null : toPoint(mode.target)}
         {...(placing && {
           onPressMap: (at) => placing.place(mode, at),
-          onPressPoint: press,
+          onPressPoint: (point) => placing.setMode({ kind: 'selected', target: toTarget(point) }),
           onMovePoint: (point, to) => placing.move(toTarget(point), to),
         })}
         buttons={
           <>
-            {placing && (
-              <IconButton
-                floating
-                icon="layers-outline"
-                label={t('editor.map.choose')}
-                onPress={onChooseMap}
-              />
-            )}
             {start && (
               <IconButton
                 floating
@@ -90,24 +83,38 @@ export function EditorMap(props: EditorMapProps): ReactElement {
                 onPress={() => handle.current?.fit()}
               />
             )}
-            <IconButton
-              floating
-              icon="locate"
-              label={t('editor.myPosition')}
-              disabled={locating}
-              onPress={goToPosition}
-            />
+            {!compact && (
+              <IconButton
+                floating
+                icon="locate"
+                label={t('editor.myPosition')}
+                disabled={locating}
+                onPress={goToPosition}
+              />
+            )}
           </>
         }
       />
       {placing && (
-        <View style={styles.sight}>
+        <View style={[styles.sight, insets]}>
           <View style={[styles.hair, styles.across]} />
           <View style={[styles.hair, styles.upright]} />
         </View>
       )}
       <View style={styles.top}>
-        <PlaceSearch onFound={(at) => handle.current?.centreOn(at)} />
+        {!compact && (
+          <Row style={styles.facts}>
+            <PlaceSearch onFound={(at) => handle.current?.centreOn(at)} />
+            {placing && !offersMap && (
+              <IconButton
+                floating
+                icon="layers-outline"
+                label={t('editor.map.choose')}
+                onPress={onChooseMap}
+              />
+            )}
+          </Row>
+        )}
         <Row wrap style={styles.facts}>
           {start && finish && controls.length > 0 && (
             <Badge
@@ -121,7 +128,7 @@ export function EditorMap(props: EditorMapProps): ReactElement {
             />
           )}
           {map?.status === 'failed' && <Badge tone="danger" label={t('editor.map.failed')} />}
-          {placing && !course.mapId && !info?.baseLayer && (
+          {placing && offersMap && !compact && (
             <Button
               look="secondary"
               icon="layers-outline"
@@ -148,6 +155,7 @@ const useStyles = themedStyles((colors) => ({
   },
   facts: { alignItems: 'flex-start', justifyContent: 'space-between', pointerEvents: 'box-none' },
   offer: {
+    marginLeft: 'auto',
     minHeight: 44,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
@@ -155,8 +163,9 @@ const useStyles = themedStyles((colors) => ({
   },
   sight: {
     position: 'absolute',
-    inset: 0,
-    ...UNDER_SEARCH,
+    left: 0,
+    right: 0,
+    bottom: 0,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

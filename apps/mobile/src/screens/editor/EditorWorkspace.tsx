@@ -110,6 +110,7 @@ export function EditorWorkspace({ editor, saved, openAt }: EditorWorkspaceProps)
                 <EditorMap
                   {...{ course, map, openAt, mode, placing }}
                   handle={mapHandle}
+                  compact={!isDesk && tab === 'controls'}
                   onChooseMap={() => setSheet('map')}
                 />
               }
@@ -139,6 +140,7 @@ export function EditorWorkspace({ editor, saved, openAt }: EditorWorkspaceProps)
       {sheet === 'map' && (
         <MapSheet
           mapId={course.mapId}
+          start={course.start}
           onChange={(mapId) => editor.edit((current) => ({ ...current, mapId }))}
           onClose={() => setSheet(null)}
         />

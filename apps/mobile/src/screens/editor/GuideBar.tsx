@@ -45,7 +45,7 @@ export function GuideBar(props: GuideBarProps): ReactElement {
   }
 
   return (
-    <Row gap="xs" style={styles.bar}>
+    <Row style={styles.bar}>
       {mode.kind === 'selected' ? (
         <Tools {...props} target={mode.target} />
       ) : (
@@ -96,7 +96,12 @@ function Tools({
 
   return (
     <>
-      <View accessible role="heading" aria-label={nameOfTarget(course, target)} style={styles.text}>
+      <View style={styles.text}>
+        {isControl && (
+          <AppText variant="caption" ink="muted" numberOfLines={1}>
+            {t('editor.number', { seq: target + 1 })}
+          </AppText>
+        )}
         <AppText variant="heading" numberOfLines={1}>
           {isControl ? course.controls[target]!.code : nameOfTarget(course, target)}
         </AppText>
@@ -122,8 +127,14 @@ function Tools({
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 60, paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.xs },
+  bar: {
+    gap: 0,
+    minHeight: 60,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.xs,
+  },
   text: { flex: 1 },
   centre: { maxWidth: 104 },
-  tool: { alignItems: 'center', justifyContent: 'center' },
+  tool: { paddingHorizontal: 2, alignItems: 'center', justifyContent: 'center' },
 });

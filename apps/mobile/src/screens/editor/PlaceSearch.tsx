@@ -89,6 +89,7 @@ export function PlaceSearch({ onFound }: { onFound: (at: LatLng) => void }): Rea
 
 const useStyles = themedStyles((colors) => ({
   search: {
+    flex: 1,
     maxWidth: 420,
     borderRadius: radius.md,
     backgroundColor: colors.surface,

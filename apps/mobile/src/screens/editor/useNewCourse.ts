@@ -1,10 +1,7 @@
-import { emptyCourse, type Bounds, type LatLng, type WorkingCourse } from '@orienteering/core';
+import { emptyCourse, type LatLng, type WorkingCourse } from '@orienteering/core';
 import { useTranslation } from 'react-i18next';
-import { useOwnMaps } from '../../components/courseFields/useOwnMaps';
+import { covers, useOwnMaps } from '../../components/courseFields/useOwnMaps';
 import { useApiQuery } from '../../hooks/useApi';
-
-const holds = ({ south, west, north, east }: Bounds, { lat, lon }: LatLng): boolean =>
-  lat >= south && lat <= north && lon >= west && lon <= east;
 
 /**
  * What a new course starts as, and where: on the ground of the owner's last course, with their map
@@ -19,9 +16,7 @@ export function useNewCourse(): { course: WorkingCourse; openAt?: LatLng[] } | u
 
   const courses = listed.data?.courses ?? [];
   const last = courses[0]?.sketch.map(([lat, lon]) => ({ lat, lon }));
-  const map = owned.data?.maps.find(
-    ({ tiles }) => tiles && (!last || holds(tiles.bounds, last[0]!)),
-  );
+  const map = owned.data?.maps.find((each) => (last ? covers(each, last[0]!) : each.tiles));
   const demoPark = info.data?.demo && [info.data.demo.centre];
 
   const nameOf = (number: number): string => t('editor.defaultName', { number });

@@ -1,10 +1,12 @@
 import { courseDraftSchema, courseProblems, LIMITS } from '@orienteering/core';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CourseFields } from '../../components/courseFields/CourseFields';
-import { MapChooser } from '../../components/courseFields/MapChooser';
+import { MAP_UPLOADS, MapChooser } from '../../components/courseFields/MapChooser';
+import { covers, useOwnMaps } from '../../components/courseFields/useOwnMaps';
 import {
   AppText,
   Button,
@@ -37,7 +39,10 @@ export function CandidateList({ preview, onPickAnother }: CandidateListProps): R
   // In a browser the sheet would cover Upgrade, which a course type can open.
   const isFocused = useIsFocused();
   const [candidates, setCandidates] = useState(preview.candidates);
-  const [mapId, setMapId] = useState<string | null>(null);
+  const start = preview.candidates[0]!.course.start!;
+  const fittingMap = useOwnMaps().data?.maps.find((map) => covers(map, start));
+  const [mapId = fittingMap?.id ?? null, setMapId] = useState<string | null>();
+  const isUploading = useIsMutating(MAP_UPLOADS) > 0;
   const [editedId, setEditedId] = useState<string | null>(null);
   const chosen = candidates.filter((each) => each.chosen);
   const edited = candidates.find(({ id }) => id === editedId);
@@ -75,7 +80,7 @@ export function CandidateList({ preview, onPickAnother }: CandidateListProps): R
         <Notice title={t('importing.notes')} message={preview.notes.join('\n')} />
       )}
       <Card title={t('editor.map.title')}>
-        <MapChooser mapId={mapId} onChange={setMapId} />
+        <MapChooser mapId={mapId} start={start} onChange={setMapId} />
       </Card>
       {candidates.length > 1 && !isPremium && (
         <Notice icon="diamond-outline" message={t('importing.oneOnly')}>
@@ -113,7 +118,7 @@ export function CandidateList({ preview, onPickAnother }: CandidateListProps): R
                 ? t('importing.tooMany', { most: LIMITS.coursesPerImport })
                 : t('importing.submit', { count: chosen.length })
             }
-            disabled={chosen.length === 0 || isTooMany}
+            disabled={chosen.length === 0 || isTooMany || isUploading}
             busy={save.isPending}
             onPress={submit}
           />
