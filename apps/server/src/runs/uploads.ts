@@ -1,19 +1,18 @@
 import {
   ACKNOWLEDGED,
   notFound,
-  packFixes,
   recordEnd,
   recordPunch,
   recordStart,
   recordVerdict,
   requireRecording,
   routes,
-  toStoredChunk,
 } from '@orienteering/core';
 import type { RunRecord, StartWindow } from '@orienteering/core';
 import type { Db } from '../db/tables.ts';
 import { transact } from '../db/transact.ts';
 import { mount, type Area } from '../http/mount.ts';
+import { saveChunk } from './saveChunk.ts';
 import { loadSnapshot } from './snapshots.ts';
 import { loadRun, lockRun, saveRun, type StoredRun } from './store.ts';
 import { hasWholeTrack, loadFixes } from './track.ts';
@@ -85,12 +84,7 @@ export const serveUploads: Area = (app, { db, now }) => {
           .returning(['key', 'recording_id', 'provisional'])
           .executeTakeFirstOrThrow(() => notFound('run'));
         requireRecording(recording_id, body.recordingId);
-        const fixes = packFixes(toStoredChunk(body.points));
-        await tx
-          .insertInto('track_chunks')
-          .values({ participant_key: key, chunk_index: body.index, fixes })
-          .onConflict((conflict) => conflict.doNothing())
-          .execute();
+        await saveChunk(tx, key, body.index, body.points);
         if (provisional) await judgeIfWhole(tx, await loadRun(tx, params.id));
       }),
     { bodyLimit: CHUNK_BYTES },
