@@ -1,10 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { announceCues } from './src/services/cues';
+import { startLiveSharing } from './src/services/live';
 import { feedRaces } from './src/services/location/feedRaces';
 
 // The system may start the app for a race's fixes alone, in which case nothing is ever rendered.
 announceCues();
 feedRaces();
+startLiveSharing();
 
 registerRootComponent(App);

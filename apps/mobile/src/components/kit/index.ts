@@ -18,6 +18,7 @@ export * from './ProgressBar';
 export * from './QueryState';
 export * from './Row';
 export * from './Sheet';
+export * from './Slider';
 export * from './StatTile';
 export * from './SwitchRow';
 export * from './TextField';

@@ -25,6 +25,8 @@ export interface DrawnTrack {
 export interface RunnerMarker extends LatLng {
   id: string;
   label: string;
+  /** Follows the label, which is shortened to make room for it. */
+  note?: string;
   color: string;
   stale?: boolean;
   /** Keeps its label in a crowd. */

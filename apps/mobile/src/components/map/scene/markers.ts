@@ -8,7 +8,7 @@ import { DOT_EDGE_PX, type Shape } from './shapes';
 
 const ABOVE = -Math.PI / 2;
 const LABEL_PX = 12;
-const LONGEST_LABEL = 28;
+const LONGEST_LABEL = 18;
 const MOST_LABELS = 30;
 /** In a larger field, runners who hide each other share one dot. */
 const MOST_DOTS = 300;
@@ -102,7 +102,9 @@ export function drawRunners(
     tails.push({ kind: 'line', key: `tail ${id}`, path: tail, color, widthPx: 4, cased: true });
   }
   for (const around of spotted) {
-    const { id, lat, lon, label, stale, selected } = around.runner;
+    const { id, lat, lon, note, stale, selected } = around.runner;
+    const noted = (name: string): string => (note ? `${name} · ${note}` : name);
+    const label = noted(around.runner.label);
     const target = { runnerId: id };
     const color = stale ? MAP_COLORS.stale : around.runner.color;
     const radiusPx = selected ? 9 : isCrowd ? 5 : 7;
@@ -117,7 +119,7 @@ export function drawRunners(
     });
     if (isCrowd && !selected) continue;
 
-    const lettering = { text: shorten(label), sizePx: LABEL_PX };
+    const lettering = { text: noted(shorten(around.runner.label)), sizePx: LABEL_PX };
     const spot = placeLabel({
       around,
       radiusPx: radiusPx + DOT_EDGE_PX,

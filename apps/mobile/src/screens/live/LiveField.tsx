@@ -1,0 +1,119 @@
+import type { RaceEvent } from '@orienteering/core';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { AppText, Badge, IconButton, Row, TextField } from '../../components/kit';
+import {
+  CourseMapView,
+  MapLayout,
+  type CourseMapHandle,
+  type RunnerMarker,
+} from '../../components/map';
+import { MAP_COLORS, space, TRACK_COLORS } from '../../theme';
+import { matching } from '../../utils/search';
+import { LiveRefusal } from './LiveRefusal';
+import { LiveRunnerRow } from './LiveRunnerRow';
+import { useLiveRunners } from './useLiveRunners';
+
+/** Fewer runners than this are found at a glance. */
+const SEARCH_FROM = 6;
+
+export function LiveField({ event }: { event: RaceEvent }): ReactElement {
+  const { t } = useTranslation();
+  const { connection, refusal, runners } = useLiveRunners(event);
+  const map = useRef<CourseMapHandle>(null);
+  const [search, setSearch] = useState('');
+  const [chosen, setChosen] = useState<{ id: string; followed: boolean } | null>(null);
+
+  if (refusal) return <LiveRefusal reason={refusal.code} message={refusal.message} />;
+
+  const [unnamed, staleWord] = [t('live.unnamed'), t('live.stale')];
+  const markers = runners.flatMap(({ id, name, position, lastControl, stale }): RunnerMarker[] => {
+    if (!position) return [];
+    const selected = id === chosen?.id;
+    const note = [lastControl, stale && staleWord].filter(Boolean).join(' · ');
+    const color = selected ? TRACK_COLORS[0] : MAP_COLORS.position;
+    const { lat, lon } = position;
+    return [{ id, lat, lon, label: name ?? unnamed, note, color, stale, selected }];
+  });
+  const choose = (id: string): void =>
+    setChosen(id === chosen?.id && chosen.followed ? null : { id, followed: true });
+  const outCount = runners.filter(({ status }) => status === 'running').length;
+
+  const courseMap = (
+    <CourseMapView
+      ref={map}
+      course={event.course}
+      map={event.map}
+      runners={markers}
+      follow={chosen?.followed ? markers.find(({ selected }) => selected) : null}
+      onPan={() => setChosen(chosen && { ...chosen, followed: false })}
+      onPressRunner={choose}
+      buttons={
+        <IconButton
+          floating
+          icon="scan-outline"
+          label={t('live.showAll')}
+          onPress={() => {
+            setChosen(null);
+            map.current?.fit();
+          }}
+        />
+      }
+    />
+  );
+
+  return (
+    <MapLayout map={courseMap} panelShare={0.4} fixedPanel>
+      <View style={styles.header}>
+        <Row role="status">
+          <AppText variant="heading" style={styles.count}>
+            {t('live.out', { count: outCount })}
+          </AppText>
+          <Badge
+            label={t(`live.connection.${connection}`)}
+            tone={connection === 'live' ? 'brand' : 'warning'}
+            icon={connection === 'live' ? 'radio-outline' : 'sync-outline'}
+          />
+        </Row>
+        {runners.length >= SEARCH_FROM && (
+          <TextField
+            hideLabel
+            icon="search-outline"
+            label={t('live.search')}
+            placeholder={t('live.search')}
+            autoCorrect={false}
+            value={search}
+            onChangeText={setSearch}
+          />
+        )}
+      </View>
+      <FlatList
+        data={matching(runners, search, ({ name }) => name ?? '')}
+        keyExtractor={({ id }) => id}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <LiveRunnerRow
+            runner={item}
+            selected={item.id === chosen?.id}
+            onPress={() => choose(item.id)}
+          />
+        )}
+        ListEmptyComponent={
+          <AppText ink="muted" style={styles.empty}>
+            {t(search ? 'live.noMatch' : 'live.nobody')}
+          </AppText>
+        }
+      />
+    </MapLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
+  count: { flex: 1 },
+  list: { padding: space.sm },
+  empty: { padding: space.sm },
+});
