@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Page, Spinner } from '../../components/kit';
+import { useObserved } from '../../hooks/useObserved';
+import { recorder } from '../../services/race';
+import { RaceView } from './RaceView';
 
-export function RaceScreen(): ReactElement {
-  return (
-    <Page title="">
-      <Spinner />
-    </Page>
-  );
+/** It asks nothing of the server or the session, so it works offline and after a 401. */
+export function RaceScreen(): ReactElement | null {
+  const race = useObserved(recorder, (state) => state.race);
+  return race && <RaceView race={race} />;
 }

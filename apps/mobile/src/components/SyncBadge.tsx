@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LocalRun } from '../services/race';
+import { Badge } from './kit';
+
+/** Says so when the server does not have the whole of a run. */
+export function SyncBadge({ sync }: { sync?: LocalRun['sync'] }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!sync || sync === 'synced') return null;
+  if (sync === 'phoneOnly') return <Badge label={t('summary.testRun')} />;
+  return (
+    <Badge label={t(`summary.sync.${sync}`)} tone={sync === 'pending' ? 'warning' : 'danger'} />
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Badge, Card, Row } from '../../components/kit';
+import { RunBadge } from '../../components/RunBadge';
+import { SyncBadge } from '../../components/SyncBadge';
+import { space } from '../../theme';
+import { formatElapsed, formatMoment } from '../../utils/format';
+import type { PastRun } from './mergeRuns';
+
+export function PastRunCard({ run }: { run: PastRun }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('FinishSummary', { runId: run.id })}>
+      <Row gap="md" style={styles.top}>
+        <View style={styles.names}>
+          <AppText variant="heading" numberOfLines={2}>
+            {run.title}
+          </AppText>
+          <AppText variant="caption" ink="muted">
+            {formatMoment(run.startedAt)} · {t(`common.courseType.${run.courseType}`)}
+          </AppText>
+        </View>
+        <View style={styles.figures}>
+          {run.elapsedS !== null && (
+            <AppText variant="title" tabular>
+              {formatElapsed(run.elapsedS)}
+            </AppText>
+          )}
+          <AppText variant="caption" ink="muted">
+            {run.points === null
+              ? t('history.punched', { done: run.punchCount, count: run.controlCount })
+              : t('common.points', { count: run.points })}
+          </AppText>
+        </View>
+      </Row>
+      <Row wrap>
+        <RunBadge status={run.status} />
+        {!!run.rank && (
+          <Badge icon="trophy-outline" label={t('history.place', { rank: run.rank })} />
+        )}
+        <SyncBadge sync={run.sync} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+  names: { flex: 1, gap: space.xs },
+  figures: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,39 @@
+import { isComplete, type Punch, type RaceCourse } from '@orienteering/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, Sheet } from '../../components/kit';
+import { describeMissing } from '../../services/cues';
+import { recorder } from '../../services/race';
+
+export function wouldMispunch(course: RaceCourse, punches: readonly Punch[]): boolean {
+  return course.type !== 'rogaining' && !isComplete(course, punches);
+}
+
+interface EndQuestionProps {
+  /** `arrived`: the runner has reached the finish with controls still to get. */
+  about: 'finish' | 'arrived' | 'quit';
+  course: RaceCourse;
+  punches: readonly Punch[];
+  onClose: () => void;
+}
+
+/** Keep going comes last, under the thumb, so that a second stray tap ends nothing. */
+export function EndQuestion({ about, course, punches, onClose }: EndQuestionProps): ReactElement {
+  const { t } = useTranslation();
+  const isQuit = about === 'quit';
+  const isMispunch = wouldMispunch(course, punches);
+  const outlook = t(isMispunch ? 'race.mispunchWarning' : 'race.clockStops');
+  return (
+    <Sheet title={t(`race.question.${about}`)} onClose={onClose}>
+      <AppText variant="heading">
+        {isQuit ? t('race.quitMessage') : `${describeMissing(course, punches)} ${outlook}`}
+      </AppText>
+      <Button
+        label={t(isQuit ? 'race.quitNow' : 'race.finishNow')}
+        look={isQuit || isMispunch ? 'danger' : 'primary'}
+        onPress={isQuit ? recorder.quit : recorder.finish}
+      />
+      <Button label={t('race.keepGoing')} look="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}
