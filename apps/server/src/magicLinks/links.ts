@@ -9,7 +9,6 @@ export const LINK_LIFE_MIN = 15;
 /** Never looks at the accounts, so that nothing about it can say who has one. */
 export async function createLink({ db, settings, now }: Context, email: string): Promise<string> {
   const token = randomSecret();
-  await db.deleteFrom('magic_links').where('expires_at', '<=', now()).execute();
   await db
     .insertInto('magic_links')
     .values({ hash: digestOf(token), email, expires_at: now() + LINK_LIFE_MIN * 60_000 })

@@ -5,6 +5,7 @@ import { mount, type Area } from '../http/mount.ts';
 import { stravaSettings } from './client.ts';
 import { acceptConsent, beginConsent, serveReturns } from './consent.ts';
 import { createLink, revokeLink } from './links.ts';
+import { advanceUpload } from './upload.ts';
 
 /** All users share Strava's allowance, so none may use it up. */
 const CALLS = { name: 'strava', most: 40, periodMs: 15 * 60_000 };
@@ -22,6 +23,12 @@ export const serveStrava: Area = (app, context) => {
     await acceptConsent(context, caller.id, body);
     await createLink(context, caller.id, body.code);
     return loadUser(context.db, caller.id, context.now());
+  });
+
+  mount(app, routes.uploadToStrava, async ({ body, caller }) => {
+    stravaSettings(context);
+    await countAttempt(context, CALLS, caller.id);
+    return { activityId: await advanceUpload(context, caller.id, body.participantId) };
   });
 
   mount(app, routes.disconnectStrava, async ({ caller }) => {
