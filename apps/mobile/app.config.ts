@@ -49,6 +49,7 @@ const config: ExpoConfig = {
       'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      ...(isDevelopment ? [] : ['android.permission.SYSTEM_ALERT_WINDOW']),
     ],
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
@@ -79,6 +80,7 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    './plugins/withStoreBilling.js',
   ],
 };
 

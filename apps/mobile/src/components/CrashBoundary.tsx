@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { i18n } from '../i18n';
+import { reportCrash } from '../services/crashReports';
 import { Button, EmptyState, Page } from './kit';
 
 /** The recorder lives outside React, so a race goes on behind this. */
@@ -8,6 +9,10 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
 
   static getDerivedStateFromError(): { crashed: boolean } {
     return { crashed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    reportCrash(error);
   }
 
   override render(): ReactNode {

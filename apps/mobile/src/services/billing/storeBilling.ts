@@ -7,7 +7,7 @@ export interface StoreTransaction {
   receipt: string;
 }
 
-/** What `modules/store-billing` does, in Swift over StoreKit 2 and in Kotlin over Play Billing. */
+/** What `optional-modules/store-billing` does, in Swift over StoreKit 2 and in Kotlin over Play Billing. */
 export interface NativeStore {
   store: 'apple' | 'google';
   getPrices(productIds: string[]): Promise<Record<string, string>>;
