@@ -18,6 +18,7 @@ export const serveWebApp: Area = async (app, { settings }) => {
     (request, reply) => {
       const path = request.params['*'];
       const isPage = !path || (!extname(path) && request.headers.accept?.includes('text/html'));
+      reply.header('vary', 'accept, accept-encoding');
       if (isPage) return reply.sendFile('index.html');
       return reply.sendFile(path, HASHED_FILE.test(path) ? { maxAge: '1y', immutable: true } : {});
     },
