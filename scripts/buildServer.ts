@@ -1,13 +1,9 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { build, type Metafile } from 'esbuild';
-import manifest from '../package.json' with { type: 'json' };
+import { SERVER_BUNDLE } from './serverBundle.ts';
 
 const SOURCE = 'apps/server/src';
-
-// Bundled CommonJS packages still call require() for Node's own modules.
-const BANNER = `import { createRequire as makeRequire } from 'node:module';
-const require = makeRequire(import.meta.url);`;
 
 /** Bundled packages travel without their folders, so their licences are gathered in one file. */
 function licencesOf({ inputs }: Metafile): string {
@@ -28,15 +24,9 @@ const children = readdirSync(SOURCE, { recursive: true, encoding: 'utf8' })
   .map((path) => ({ in: join(SOURCE, path), out: basename(path, '.ts') }));
 
 const { metafile } = await build({
+  ...SERVER_BUNDLE,
   entryPoints: [{ in: join(SOURCE, 'main.ts'), out: 'server' }, ...children],
   outdir: 'dist',
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  // The root package depends on the native modules alone: all else is in the bundle.
-  external: [...Object.keys(manifest.dependencies), 'pg-native'],
-  banner: { js: BANNER },
   metafile: true,
 });
 writeFileSync('dist/third-party-licences.txt', licencesOf(metafile));

@@ -9,7 +9,7 @@ const PRODUCTS = {
     title: 'the server',
     script: 'scripts/buildServer.ts',
     output: 'dist/server.js',
-    inputs: ['apps/server/src', 'packages/core/src'],
+    inputs: ['scripts/serverBundle.ts', 'apps/server/src', 'packages/core/src'],
   },
   places: {
     title: 'the place index',
