@@ -12,7 +12,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('expo-sqlite', () => require('./sqlite'));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async () => require('../../support/nodeSql').openNodeSql(),
+}));
 jest.mock('expo-sqlite/kv-store', () => require('./storage').keyValueStore);
 jest.mock('expo-secure-store', () => require('./storage').secureStore);
 jest.mock('react-native-maps', () => require('./maps'));
@@ -45,3 +47,19 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// Loaded as on a phone. Seeing Node's Buffer, it would take Expo's UTF-8 decoder for a complete one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  try {
+    return jest.requireActual('@exodus/bytes/encoding-lite.js');
+  } finally {
+    Object.assign(globalThis, { Buffer });
+  }
+});
+
+jest.mock('expo-location', () => require('./location').location);
+jest.mock('expo-task-manager', () => require('./location').taskManager);
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));

@@ -1,0 +1,163 @@
+import { mapToKmz } from '@orienteering/core/formats';
+import { at, qrTextOf, squareDraft } from '@orienteering/core/testing';
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import sharp from 'sharp';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { redKmz } from '../../apps/server/test/support/maps.ts';
+import { button, latestCourse, openTab, pickFile, tapOutCourse } from './support/editing.ts';
+import { expect, expectAccessible, test } from './support/index.ts';
+
+function courseFile(): string {
+  const places = { S1: at(0, 0), 31: at(200, 0), 32: at(200, 200), A: at(0, 200), F1: at(20, 0) };
+  const controls = Object.entries(places).map(
+    ([id, { lat, lon }]) =>
+      `<Control><Id>${id}</Id><Position lat="${lat}" lng="${lon}"/></Control>`,
+  );
+  const visit = (type: string, id: string) =>
+    `<CourseControl type="${type}"><Control>${id}</Control></CourseControl>`;
+  const course = (name: string, ...ids: string[]) =>
+    `<Course><Name>${name}</Name>${visit('Start', 'S1')}${ids.map((id) => visit('Control', id)).join('')}${visit('Finish', 'F1')}</Course>`;
+  const courses = [
+    course('Long', '31', '32', 'A', '31'),
+    course('Short', '31', '32'),
+    course('Spare', '32'),
+  ];
+  return `<CourseData iofVersion="3.0"><RaceCourseData>${controls.join('')}${courses.join('')}</RaceCourseData></CourseData>`;
+}
+
+async function scan(picture: Uint8Array): Promise<string | undefined> {
+  // Left alone, the decoder would fetch itself from a CDN.
+  const wasm = await readFile(
+    createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm'),
+  );
+  prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasm).buffer } });
+  return (await readBarcodes(picture))[0]?.text;
+}
+
+test('acceptance 2: a second course on the free plan opens Upgrade', async ({ newPerson }) => {
+  const { page, api } = await newPerson({ path: '/my-courses' });
+  await button(page, 'Create course').click();
+  await tapOutCourse(page, 1);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Saved')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Actions for Course 1')).toBeVisible();
+
+  await button(page, 'Create course').click();
+  await expect(page).toHaveURL(/\/upgrade/);
+  await expect(button(page, /^Subscribe/)).toBeVisible();
+  expect((await api.listCourses()).courses).toHaveLength(1);
+});
+
+test('a premium type opens Upgrade, and the work is there afterwards', async ({ newPerson }) => {
+  const { page, api } = await newPerson({ path: '/course' });
+  await tapOutCourse(page, 2);
+  await openTab(page, 'Settings');
+  await page.getByRole('radio', { name: 'Free order' }).click();
+  await button(page, /^Subscribe/).click();
+  await page.getByRole('radio', { name: 'Free order' }).click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Saved')).toBeVisible();
+  expect((await api.listCourses()).courses).toMatchObject([{ type: 'freeOrder', controlCount: 2 }]);
+});
+
+test('several courses are imported with one map, after two refused files', async ({
+  newPerson,
+}) => {
+  const { page, api } = await newPerson({ plan: 'premium', path: '/my-courses' });
+  await button(page, 'Import a file').click();
+  await pickFile(
+    page,
+    'Choose a file',
+    'grid.xml',
+    courseFile().replaceAll(/<Position [^>]+>/g, ''),
+  );
+  await expect(page.getByRole('alert')).toContainText(/latitude/i);
+
+  await pickFile(page, 'Choose a file', 'club.xml', courseFile());
+  await expect(page.getByText('About this file')).toBeVisible();
+  await page.getByRole('checkbox', { name: /Spare/ }).click();
+  await button(page, 'Change the name or type of Short').click();
+  await page.getByRole('radio', { name: 'Scatter' }).click();
+  await button(page, 'Done').click();
+  await pickFile(page, 'Upload a KMZ map', 'empty.kmz', mapToKmz([]));
+  await expect(page.getByRole('alert')).toContainText(/map/i);
+  await pickFile(page, 'Upload a KMZ map', 'club.kmz', await redKmz());
+  await expect(page.getByRole('radio', { name: /club.*Added/ })).toBeChecked();
+  await expectAccessible(page);
+  await button(page, 'Import 2 courses').click();
+
+  await expect(button(page, /^Short.*Scatter · 2 controls/)).toBeVisible();
+  const tile = page.waitForResponse(
+    (reply) => reply.url().includes('/tiles/') && reply.status() === 200,
+  );
+  await button(page, /^Long.*Standard · 4 controls/).click();
+  await tile;
+  const [{ courses }, { maps }] = await Promise.all([api.listCourses(), api.listMaps()]);
+  const imported = await Promise.all(courses.map(({ id }) => api.getCourse({ params: { id } })));
+  const { id } = maps.find(({ status }) => status === 'ready')!;
+  expect(imported.map(({ mapId }) => mapId)).toEqual([id, id]);
+});
+
+test('courses are searched, duplicated, archived, restored and deleted', async ({
+  newAccount,
+  openApp,
+}) => {
+  const owner = await newAccount({ plan: 'premium' });
+  const names = ['Skärgård', ...Array.from({ length: 30 }, (_, index) => `Park ${index}`)];
+  await owner.api.importCourses({ body: { courses: names.map((name) => squareDraft({ name })) } });
+  const page = await openApp({ as: owner, path: '/my-courses' });
+  const rows = button(page, /^Actions for/);
+  async function choose(name: string, action: string): Promise<void> {
+    await button(page, `Actions for ${name}`).click();
+    await button(page, action).click();
+  }
+
+  await page.getByLabel('Search your courses').fill('SKARG');
+  await expect(rows).toHaveCount(1);
+  await expectAccessible(page);
+  await choose('Skärgård', 'Duplicate');
+  await expect(rows).toHaveCount(2);
+  await choose('Skärgård', 'Archive');
+  await expect(rows).toHaveCount(1);
+  await page.getByRole('radio', { name: 'Archived' }).click();
+  await choose('Skärgård', 'Restore');
+  await expect(rows).toHaveCount(2);
+  await choose('Skärgård (copy)', 'Delete');
+  await page
+    .getByRole('dialog', { name: /^Delete/ })
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expect(rows).toHaveCount(1);
+  expect(await latestCourse(owner.api)).toMatchObject({ name: 'Skärgård', status: 'draft' });
+});
+
+test('a QR code downloads as a picture, and the sheet prints them all', async ({
+  newAccount,
+  openApp,
+}) => {
+  const owner = await newAccount();
+  const { id } = await owner.api.createCourse({ body: squareDraft({ name: '<i>Square</i>' }) });
+  const page = await openApp({ as: owner, path: `/course/${id}/qr` });
+  await expect(page.getByText('This course punches by GPS only')).toBeVisible();
+  await expectAccessible(page);
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Share code 102').click();
+  const picture = await readFile(await (await download).path());
+  expect(await scan(picture)).toBe(qrTextOf(await latestCourse(owner.api), 2));
+
+  await button(page, 'Print all 3 codes').click();
+  const cards = page.frameLocator('#print-frame').locator('figure');
+  await expect(cards).toHaveText([1, 2, 3].map((seq) => `10${seq}<i>Square</i>Control ${seq}`));
+  const printed = await cards
+    .last()
+    .locator('svg')
+    .evaluate((svg) => new XMLSerializer().serializeToString(svg));
+  const onPaper = await sharp(Buffer.from(printed), { density: 400 })
+    .flatten({ background: 'white' })
+    .png()
+    .toBuffer();
+  expect(await scan(onPaper)).toBe(qrTextOf(await latestCourse(owner.api), 3));
+});
