@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { watchPurchases } from './billing';
 import { queryClient } from './queryClient';
 import { localRuns, outbox, recorder } from './race';
 import { session } from './session';
@@ -53,7 +54,13 @@ function watchDeliveredRuns(): () => void {
 
 /** Ties the services to the device's events while the app has a screen. Returns the undoing. */
 export function launch(): () => void {
-  const stops = [watchForeground(), watchNetwork(), watchAccount(), watchDeliveredRuns()];
+  const stops = [
+    watchForeground(),
+    watchNetwork(),
+    watchAccount(),
+    watchDeliveredRuns(),
+    watchPurchases(),
+  ];
   void resumeWork();
   return () => stops.forEach((stop) => stop());
 }
