@@ -34,7 +34,7 @@ const HANDLED_FAILURES = [
   /^WebSocket connection to .* failed/,
 ];
 
-function signedInStorage(origin: string, { user, token }: Account) {
+export function signedInStorage(origin: string, { user, token }: Account) {
   const localStorage = [
     { name: 'credentials', value: `${user.id} ${token}` },
     { name: 'device/session', value: JSON.stringify({ user, expired: false }) },

@@ -16,6 +16,7 @@ import {
 } from '../../components/kit';
 import { useApiQuery } from '../../hooks/useApi';
 import { space } from '../../theme';
+import { matching } from '../../utils/search';
 import { CourseListItem } from './CourseListItem';
 import { useCourseMenu } from './useCourseMenu';
 import { isActive, useCreateCourse } from './useCreateCourse';
@@ -23,8 +24,6 @@ import { useHasUnsavedWork } from './useHasUnsavedWork';
 
 const SHELVES = ['current', 'archived'] as const;
 const SEARCH_FROM_COUNT = 5;
-
-const plain = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 
 export function MyCoursesTab(): ReactElement {
   const { t } = useTranslation();
@@ -58,11 +57,8 @@ function CourseList({ courses, refresh }: CourseListProps): ReactElement {
 
   const hasArchive = !courses.every(isActive);
   const showsArchive = hasArchive && shelf === 'archived';
-  const wanted = plain(search.trim());
-  const shown = courses.filter(
-    (course) =>
-      isActive(course) !== showsArchive && (!wanted || plain(course.name).includes(wanted)),
-  );
+  const shelved = courses.filter((course) => isActive(course) !== showsArchive);
+  const shown = matching(shelved, search, ({ name }) => name);
   const buttons = (grow?: number): ReactElement => (
     <>
       <Button icon="add" label={t('courses.create')} grow={grow} onPress={create} />
@@ -119,7 +115,7 @@ function CourseList({ courses, refresh }: CourseListProps): ReactElement {
         </View>
       }
       ListEmptyComponent={
-        wanted ? (
+        search.trim() ? (
           <EmptyState
             icon="search"
             title={t('courses.noMatch')}
