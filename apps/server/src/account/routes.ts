@@ -4,6 +4,7 @@ import { hashPassword, isRightPassword } from '../auth/passwords.ts';
 import type { Context } from '../context.ts';
 import { transact } from '../db/transact.ts';
 import { mount, type Area } from '../http/mount.ts';
+import { reviseRunsOf } from '../runs/store.ts';
 import { deleteAccount } from './deletion.ts';
 import { createUser, loadUser, lockUser, openSession } from './users.ts';
 
@@ -73,11 +74,14 @@ export const serveAccount: Area = (app, context) => {
   mount(app, routes.getMe, ({ caller }) => loadUser(db, caller.id, now()));
 
   mount(app, routes.renameMe, async ({ caller, body }) => {
-    await db
-      .updateTable('users')
-      .set({ display_name: body.displayName })
-      .where('id', '=', caller.id)
-      .execute();
+    await transact(db, async (tx) => {
+      await tx
+        .updateTable('users')
+        .set({ display_name: body.displayName })
+        .where('id', '=', caller.id)
+        .execute();
+      await reviseRunsOf(tx, caller.id);
+    });
     return loadUser(db, caller.id, now());
   });
 

@@ -1,5 +1,6 @@
 import { planAt, type Plan } from '@orienteering/core';
 import type { Context } from '../context.ts';
+import { precompile } from '../db/precompile.ts';
 import type { Db } from '../db/tables.ts';
 import { digestOf, randomSecret } from '../random.ts';
 import type { SignInMethod } from './tables.ts';
@@ -36,16 +37,19 @@ export async function issueToken(
   return token;
 }
 
+const findToken = precompile((db, hash: string) =>
+  db
+    .selectFrom('tokens')
+    .innerJoin('users', 'users.id', 'tokens.user_id')
+    .select(['user_id', 'premium_until', 'method', 'tokens.created_at', 'expires_at'])
+    .where('hash', '=', hash),
+);
+
 export async function findCaller(context: Context, token: string): Promise<Caller | null> {
   const { db } = context;
   const now = context.now();
   const hash = digestOf(token);
-  const row = await db
-    .selectFrom('tokens')
-    .innerJoin('users', 'users.id', 'tokens.user_id')
-    .select(['user_id', 'premium_until', 'method', 'tokens.created_at', 'expires_at'])
-    .where('hash', '=', hash)
-    .executeTakeFirst();
+  const row = await findToken(db, hash);
   if (!row || row.expires_at <= now) return null;
 
   if (row.expires_at < now + TOKEN_LIFE_MS - DAY_MS) {

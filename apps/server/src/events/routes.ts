@@ -1,7 +1,7 @@
 import { ACKNOWLEDGED, requireOwner, routes, type EventSummary } from '@orienteering/core';
 import { asOwner, type OwnerTurn } from '../courses/changes.ts';
 import { mount, type Area } from '../http/mount.ts';
-import { resultsJson } from '../runs/results.ts';
+import { createResultTables } from '../runs/results.ts';
 import { requireMember } from './access.ts';
 import { joinEvent, leaveEvent, tryCode } from './joining.ts';
 import { closeEvent, publishEvent, removePerson, replaceCode, updateEvent } from './organising.ts';
@@ -16,6 +16,8 @@ interface EventCall {
 type Change = (turn: OwnerTurn, event: EventSummary) => Promise<void>;
 
 export const serveEvents: Area = (app, context) => {
+  const resultsOf = createResultTables(context);
+
   const showEvent = async ({ caller, params }: EventCall) =>
     withCourse(context.db, await requireMember(context, caller.id, params.id));
 
@@ -39,7 +41,7 @@ export const serveEvents: Area = (app, context) => {
   mount(app, routes.getEvent, showEvent);
 
   mount(app, routes.getResults, async ({ caller, params }) =>
-    resultsJson(context, await requireMember(context, caller.id, params.id)),
+    resultsOf(await requireMember(context, caller.id, params.id)),
   );
 
   mount(app, routes.findEventByCode, ({ caller, params }) => tryCode(context, caller.id, params));

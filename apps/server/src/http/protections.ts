@@ -1,8 +1,8 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { SERVER_TIME_HEADER } from '@orienteering/core';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { TooManyAttempts } from '../auth/attempts.ts';
 import type { Settings } from '../settings.ts';
 
@@ -11,7 +11,7 @@ const ADDRESS_ALLOWANCE = 10;
 
 export async function addSecurityHeaders(app: FastifyInstance, settings: Settings): Promise<void> {
   const secure = settings.publicUrl.startsWith('https:');
-  await app.register(helmet, {
+  const setHeaders = helmet({
     // Plain HTTP must go on working for a phone on the same network.
     strictTransportSecurity: secure && { includeSubDomains: false },
     crossOriginOpenerPolicy: secure,
@@ -40,6 +40,9 @@ export async function addSecurityHeaders(app: FastifyInstance, settings: Setting
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   // Metro serves the app from a port of its own during development.
   if (settings.demo) {
     await app.register(cors, {
@@ -54,6 +57,11 @@ export async function addSecurityHeaders(app: FastifyInstance, settings: Setting
 export async function limitRequestRate(app: FastifyInstance, settings: Settings): Promise<void> {
   await app.register(rateLimit, {
     timeWindow: 60_000,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     max: ({ caller }) => settings.requestsPerMinute * (caller ? 1 : ADDRESS_ALLOWANCE),
     keyGenerator: ({ caller, ip }) => caller?.id ?? ip,
     errorResponseBuilder: (_, { ttl }) => new TooManyAttempts(ttl),

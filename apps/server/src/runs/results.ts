@@ -1,12 +1,14 @@
-import { rankRuns, standingOf, type EventSummary, type RunSummary } from '@orienteering/core';
+import { isPresumedAbandoned, rankRuns, standingOf, type EventSummary } from '@orienteering/core';
 import type { Reader } from '../events/queries.ts';
 import { RESULT_COLUMNS, toResultRecord } from './store.ts';
 
+const KEPT_TABLES = 20;
+
 /**
  * The finished reply. Splits are most of a large table, and go from the database to the wire as
- * the text that they were stored as. Nothing is cached, so every process gives the same answer.
+ * the text that they were stored as.
  */
-export async function resultsJson({ db, now }: Reader, event: EventSummary): Promise<Buffer> {
+async function writeTable({ db, now }: Reader, event: EventSummary): Promise<Buffer> {
   const rows = await db
     .selectFrom('participants as p')
     .innerJoin('users', 'users.id', 'p.user_id')
@@ -31,44 +33,38 @@ export async function resultsJson({ db, now }: Reader, event: EventSummary): Pro
   return Buffer.from(`{"results":[${results.join(',')}]}`);
 }
 
-/** One run, or a user's started runs with the latest first. An index counts each rank. */
-export async function summariseRuns(
-  { db, now }: Reader,
-  which: { runId: string } | { userId: string },
-): Promise<RunSummary[]> {
-  const rows = await db
-    .selectFrom('participants as p')
-    .innerJoin('users', 'users.id', 'p.user_id')
-    .innerJoin('course_snapshots as s', 's.id', 'p.snapshot_id')
-    .leftJoin('events', 'events.id', 'p.event_id')
-    .select([...RESULT_COLUMNS, 'p.id', 'user_id', 'display_name', 'punch_count', 'rank_key'])
-    .select(['event_id', 'event_name', 'closes_at', 's.type', 's.control_count'])
-    .select((eb) =>
-      eb
-        .selectFrom('participants as rival')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('rival.event_id', '=', 'p.event_id')
-        .whereRef('rival.rank_key', '<', 'p.rank_key')
-        .$asScalar()
-        .as('better_count'),
-    )
-    .where((eb) =>
-      'runId' in which
-        ? eb('p.id', '=', which.runId)
-        : eb('user_id', '=', which.userId).and('status', '!=', 'registered'),
-    )
-    .orderBy('started_at', 'desc')
-    .execute();
-  return rows.map((row) => ({
-    ...standingOf(toResultRecord(row), row.closes_at, now()),
-    id: row.id,
-    userId: row.user_id,
-    displayName: row.display_name,
-    rank: row.event_id === null || row.rank_key === null ? null : row.better_count + 1,
-    eventId: row.event_id,
-    eventName: row.event_name,
-    courseType: row.type,
-    controlCount: row.control_count,
-    punchCount: row.punch_count,
-  }));
+/** Differs whenever the table would, whichever process made the change. */
+async function stampOf({ db, now }: Reader, event: EventSummary): Promise<string> {
+  const { oldestNewsAt, ...totals } = await db
+    .selectFrom('participants')
+    .select(({ fn }) => [
+      fn.countAll().as('runs'),
+      fn.sum('key').as('keys'),
+      fn.sum('revision').as('revisions'),
+      fn
+        .min<number | null>('last_news_at')
+        .filterWhere('status', '=', 'running')
+        .as('oldestNewsAt'),
+    ])
+    .where('event_id', '=', event.id)
+    .where('status', '!=', 'registered')
+    .executeTakeFirstOrThrow();
+  // Silence turns a run into a dnf with no write, so from then on the time is part of the table.
+  const silent = oldestNewsAt !== null && isPresumedAbandoned(event, oldestNewsAt, now());
+  return JSON.stringify([totals, event.closesAt, silent && [now(), oldestNewsAt]]);
+}
+
+/** A whole event asks for its results far more often than they change. */
+export function createResultTables(reader: Reader): (event: EventSummary) => Promise<Buffer> {
+  const tables = new Map<string, { stamp: string; json: Buffer }>();
+  return async (event) => {
+    const stamp = await stampOf(reader, event);
+    const kept = tables.get(event.id);
+    const json = kept?.stamp === stamp ? kept.json : await writeTable(reader, event);
+    // A map keeps its order of insertion, so the first table is the one least lately asked for.
+    tables.delete(event.id);
+    tables.set(event.id, { stamp, json });
+    if (tables.size > KEPT_TABLES) tables.delete(tables.keys().next().value!);
+    return json;
+  };
 }

@@ -3,7 +3,7 @@ import type { Db } from '../db/tables.ts';
 import { mount, type Area } from '../http/mount.ts';
 import { loadMap } from '../maps/loadMap.ts';
 import { requireRun } from './access.ts';
-import { summariseRuns } from './results.ts';
+import { summariseRuns } from './history.ts';
 import { serveReviews } from './review.ts';
 import { loadSnapshot } from './snapshots.ts';
 import { loadSharedTrack } from './track.ts';

@@ -110,8 +110,17 @@ export async function insertRun(
     .execute();
 }
 
+function reviseRuns(tx: Db) {
+  return tx.updateTable('participants').set((eb) => ({ revision: eb('revision', '+', 1) }));
+}
+
 export async function saveRun(tx: Db, run: RunRecord & { key: number }): Promise<void> {
-  await tx.updateTable('participants').set(toColumns(run)).where('key', '=', run.key).execute();
+  await reviseRuns(tx).set(toColumns(run)).where('key', '=', run.key).execute();
+}
+
+/** A runner's name is part of each of their results. */
+export async function reviseRunsOf(tx: Db, userId: string): Promise<void> {
+  await reviseRuns(tx).where('user_id', '=', userId).execute();
 }
 
 /** Anyone's run: the caller decides who may see it. */

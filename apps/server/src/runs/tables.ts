@@ -12,6 +12,8 @@ export interface RunTables {
     event_id: string | null;
     event_name: string;
     snapshot_id: string;
+    /** Rises whenever the run's line in a results table may have changed. */
+    revision: Generated<number>;
     status: RunStatus;
     recording_id: string | null;
     started_at: number | null;

@@ -9,8 +9,9 @@ import {
   routes,
 } from '@orienteering/core';
 import type { RunRecord, StartWindow } from '@orienteering/core';
+import { precompile } from '../db/precompile.ts';
 import type { Db } from '../db/tables.ts';
-import { transact } from '../db/transact.ts';
+import { shareCommits, transact } from '../db/transact.ts';
 import { mount, type Area } from '../http/mount.ts';
 import { saveChunk } from './saveChunk.ts';
 import { loadSnapshot } from './snapshots.ts';
@@ -20,6 +21,18 @@ import { hasWholeTrack, loadFixes } from './track.ts';
 const CHUNK_BYTES = 64 * 1024;
 /** Room for the most scans that one race may report. */
 const END_BYTES = 2 * 1024 * 1024;
+
+type Upload = (tx: Db) => Promise<void>;
+
+/** Takes the run's lock, and reads only what a chunk needs. */
+const noteNews = precompile((tx, now: number, id: string, userId: string) =>
+  tx
+    .updateTable('participants')
+    .set({ last_news_at: now })
+    .where('id', '=', id)
+    .where('user_id', '=', userId)
+    .returning(['key', 'recording_id', 'provisional']),
+);
 
 async function judgeIfWhole(tx: Db, run: StoredRun): Promise<void> {
   if (!run.provisional || !(await hasWholeTrack(tx, run))) return;
@@ -44,9 +57,11 @@ async function lockWindowOf(tx: Db, userId: string, runId: string): Promise<Star
 }
 
 /** Each upload holds the run's lock, so whichever piece comes last sees all the others. */
-export const serveUploads: Area = (app, { db, now }) => {
-  const acknowledge = async (work: (tx: Db) => Promise<void>) => {
-    await transact(db, work);
+export const serveUploads: Area = (app, { db, now, settings }) => {
+  // PostgreSQL shares out its waits for the disk by itself.
+  const commit = settings.databaseUrl ? (work: Upload) => transact(db, work) : shareCommits(db);
+  const acknowledge = async (work: Upload) => {
+    await commit(work);
     return ACKNOWLEDGED;
   };
 
@@ -76,16 +91,11 @@ export const serveUploads: Area = (app, { db, now }) => {
     routes.uploadTrack,
     ({ caller, params, body }) =>
       acknowledge(async (tx) => {
-        const { key, recording_id, provisional } = await tx
-          .updateTable('participants')
-          .set({ last_news_at: now() })
-          .where('id', '=', params.id)
-          .where('user_id', '=', caller.id)
-          .returning(['key', 'recording_id', 'provisional'])
-          .executeTakeFirstOrThrow(() => notFound('run'));
-        requireRecording(recording_id, body.recordingId);
-        await saveChunk(tx, key, body.index, body.points);
-        if (provisional) await judgeIfWhole(tx, await loadRun(tx, params.id));
+        const run = await noteNews(tx, now(), params.id, caller.id);
+        if (!run) throw notFound('run');
+        requireRecording(run.recording_id, body.recordingId);
+        await saveChunk(tx, run.key, body.index, body.points);
+        if (run.provisional) await judgeIfWhole(tx, await loadRun(tx, params.id));
       }),
     { bodyLimit: CHUNK_BYTES },
   );

@@ -20,6 +20,7 @@ export const createRuns: Migration = async (db, { bytes, countedKey }) => {
     .addColumn('snapshot_id', 'text', (column) =>
       required(column).references('course_snapshots.id'),
     )
+    .addColumn('revision', 'integer', (column) => column.notNull().defaultTo(0))
     .addColumn('status', 'text', required)
     .addColumn('recording_id', 'text')
     .addColumn('started_at', 'bigint')
