@@ -1,11 +1,11 @@
 import { ensureRunnable } from './lib/build.js';
 import { ensureChromium } from './lib/chromium.js';
 import { ensureInstalled } from './lib/install.js';
-import { giveUp } from './lib/shell.js';
+import { giveUp, together } from './lib/shell.js';
 import { runLanes } from './lib/stages.js';
 
 await ensureInstalled().catch(giveUp);
-const [checks] = await Promise.all([
+const [checks] = await together([
   runLanes(['npm run -s typecheck'], ['npm run -s lint']),
   ensureRunnable(),
   ensureChromium(),

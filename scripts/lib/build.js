@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { ensureInstalled, ensureSqlite } from './install.js';
 import { doOnce } from './lock.js';
-import { fromRoot, runTypeScript } from './shell.js';
+import { fromRoot, runTypeScript, together } from './shell.js';
 
 const PRODUCTS = {
   server: {
@@ -72,13 +72,13 @@ async function ensureBuilt(name) {
 /** Everything in dist/. */
 export async function ensureDist() {
   await ensureInstalled();
-  await Promise.all([ensureBuilt('server'), ensureBuilt('places'), ensureBuilt('web')]);
+  await together([ensureBuilt('server'), ensureBuilt('places'), ensureBuilt('web')]);
 }
 
 /** All that the server needs to run. With `WEB_DIR` set, it serves that browser build instead. */
 export async function ensureRunnable() {
   await ensureInstalled();
-  await Promise.all([
+  await together([
     ensureSqlite(),
     ensureBuilt('server'),
     ensureBuilt('places'),

@@ -36,3 +36,13 @@ export function giveUp(error) {
   console.error(error.message);
   process.exit(1);
 }
+
+/**
+ * `Promise.all`, except that a failure waits for the rest, so that no command is left running.
+ * @template {unknown[] | []} Jobs
+ * @param {Jobs} jobs
+ */
+export async function together(jobs) {
+  await Promise.allSettled(jobs);
+  return Promise.all(jobs);
+}
