@@ -115,19 +115,21 @@ export function EditorMap(props: EditorMapProps): ReactElement {
             )}
           </Row>
         )}
-        <Row wrap style={styles.facts}>
-          {start && finish && controls.length > 0 && (
-            <Badge
-              label={describeCourse({ type, ...summariseLayout({ start, finish, controls }) })}
-            />
-          )}
-          {map?.status === 'processing' && (
-            <Badge
-              tone="info"
-              label={t('editor.map.preparing', { percent: Math.round(map.progress * 100) })}
-            />
-          )}
-          {map?.status === 'failed' && <Badge tone="danger" label={t('editor.map.failed')} />}
+        <Row style={styles.facts}>
+          <View style={styles.badges}>
+            {start && finish && controls.length > 0 && (
+              <Badge
+                label={describeCourse({ type, ...summariseLayout({ start, finish, controls }) })}
+              />
+            )}
+            {map?.status === 'processing' && (
+              <Badge
+                tone="info"
+                label={t('editor.map.preparing', { percent: Math.round(map.progress * 100) })}
+              />
+            )}
+            {map?.status === 'failed' && <Badge tone="danger" label={t('editor.map.failed')} />}
+          </View>
           {placing && offersMap && !compact && (
             <Button
               look="secondary"
@@ -154,8 +156,8 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   facts: { alignItems: 'flex-start', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  badges: { flex: 1, alignItems: 'flex-start', gap: space.xs, pointerEvents: 'none' },
   offer: {
-    marginLeft: 'auto',
     minHeight: 44,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,

@@ -136,5 +136,5 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   centre: { maxWidth: 104 },
-  tool: { paddingHorizontal: 2, alignItems: 'center', justifyContent: 'center' },
+  tool: { paddingHorizontal: 3, alignItems: 'center', justifyContent: 'center' },
 });

@@ -42,7 +42,7 @@ body { margin: 0; font: 10pt sans-serif; color: black; background: white }
 figure { display: inline-block; box-sizing: border-box; width: 50%; height: 82mm; margin: 0; padding: 3mm;
   vertical-align: top; text-align: center; border: 0.2mm dashed grey; break-inside: avoid }
 h2 { margin: 0; font-size: 28pt; line-height: 1.1 }
-svg { display: block; width: 55mm; height: 55mm; margin: auto }
+svg { display: block; width: 55mm; max-width: 100%; height: 55mm; margin: auto }
 p { margin: 0; overflow: hidden; white-space: nowrap; text-overflow: ellipsis }`;
 
 const CODES_BETWEEN_PAUSES = 10;
