@@ -6,7 +6,6 @@ import { expect, publishCourse, startDemoServer, test as base } from './support/
 
 const test = base.extend<object, { strava: StravaMock }>({
   strava: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, use) => {
       const strava = await startStravaMock();
       await use(strava);

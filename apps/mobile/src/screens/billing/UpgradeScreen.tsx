@@ -2,8 +2,16 @@ import type { BillingPeriod } from '@orienteering/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText, Button, Icon, Notice, Page, PageScroll } from '../../components/kit';
-import { QueryState, Row } from '../../components/kit';
+import {
+  AppText,
+  Button,
+  Icon,
+  Notice,
+  Page,
+  PageScroll,
+  QueryState,
+  Row,
+} from '../../components/kit';
 import { useAccount, useIsPremium } from '../../hooks/useAccount';
 import { useApiQuery } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/routes';
