@@ -65,7 +65,7 @@ export function keepReply<Name extends RouteName>(
 ): void {
   const queryKey = [name, input];
   keptCopies().write(JSON.stringify(queryKey), reply);
-  queryClient.setQueryData(queryKey, reply);
+  queryClient.setQueryData<unknown>(queryKey, reply);
 }
 
 export function useApiQuery<Name extends RouteName>(

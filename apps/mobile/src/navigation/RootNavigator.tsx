@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,12 +16,12 @@ import { EventScreen } from '../screens/events/EventScreen';
 import { JoinScreen } from '../screens/events/JoinScreen';
 import { ImportCoursesScreen } from '../screens/importing/ImportCoursesScreen';
 import { LiveMapScreen } from '../screens/live/LiveMapScreen';
+import { EditEventScreen } from '../screens/manage/EditEventScreen';
 import { ManageEventScreen } from '../screens/manage/ManageEventScreen';
 import { PreStartScreen } from '../screens/prestart/PreStartScreen';
 import { TestRunScreen } from '../screens/prestart/TestRunScreen';
 import { PublishScreen } from '../screens/publish/PublishScreen';
 import { QrSheetScreen } from '../screens/qrSheet/QrSheetScreen';
-import { RaceScreen } from '../screens/race/RaceScreen';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { FinishSummaryScreen } from '../screens/summary/FinishSummaryScreen';
@@ -33,7 +34,7 @@ import type { StackParams } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-export function RootNavigator(): ReactElement {
+export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -44,6 +45,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      initialState={initialState}
       theme={{
         ...base,
         colors: { ...base.colors, primary: colors.brand, background: colors.page },
@@ -63,13 +65,13 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="LiveMap" component={LiveMapScreen} />
             <Stack.Screen name="PreStart" component={PreStartScreen} />
             <Stack.Screen name="TestRun" component={TestRunScreen} />
-            <Stack.Screen name="Race" component={RaceScreen} />
             <Stack.Screen name="FinishSummary" component={FinishSummaryScreen} />
             <Stack.Screen name="CourseEditor" component={CourseEditorScreen} />
             <Stack.Screen name="ImportCourses" component={ImportCoursesScreen} />
             <Stack.Screen name="QrSheet" component={QrSheetScreen} />
             <Stack.Screen name="Publish" component={PublishScreen} />
             <Stack.Screen name="ManageEvent" component={ManageEventScreen} />
+            <Stack.Screen name="EditEvent" component={EditEventScreen} />
             <Stack.Screen name="Review" component={ReviewScreen} />
           </Stack.Group>
         ) : (

@@ -23,7 +23,7 @@ export const linking: LinkingOptions<StackParams> = {
       LiveMap: 'event/:eventId/live',
       PreStart: 'event/:eventId/start',
       ManageEvent: 'event/:eventId/manage',
-      Race: 'race',
+      EditEvent: 'event/:eventId/edit',
       FinishSummary: 'run/:runId',
       TrackCompare: 'run/:runId/compare',
       Review: 'run/:runId/review',

@@ -27,7 +27,6 @@ export type StackParams = {
 
   PreStart: { eventId: string };
   TestRun: { courseId: string };
-  Race: undefined;
   FinishSummary: { runId: string };
 
   CourseEditor: { courseId?: string } | undefined;
@@ -35,6 +34,7 @@ export type StackParams = {
   QrSheet: { courseId: string };
   Publish: { courseId: string };
   ManageEvent: { eventId: string };
+  EditEvent: { eventId: string };
   Review: { runId: string };
 };
 

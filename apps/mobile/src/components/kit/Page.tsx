@@ -73,12 +73,17 @@ export function PageScroll({ children }: { children: ReactNode }): ReactElement 
   );
 }
 
-export function PageList<Item>(props: FlatListProps<Item>): ReactElement {
+interface PageListProps<Item> extends FlatListProps<Item> {
+  /** Rows close together, as in a table. */
+  dense?: boolean;
+}
+
+export function PageList<Item>({ dense, ...props }: PageListProps<Item>): ReactElement {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
       windowSize={7}
-      contentContainerStyle={useColumnStyle()}
+      contentContainerStyle={[useColumnStyle(), dense && { gap: space.xs }]}
       {...props}
     />
   );

@@ -1,10 +1,70 @@
-import type { ReactElement } from 'react';
-import { Page, Spinner } from '../../components/kit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Card, IconButton, Page, PageScroll, Row } from '../../components/kit';
+import { StravaSetting } from '../../components/StravaSetting';
+import { useAccount } from '../../hooks/useAccount';
+import { radius, space, themedStyles } from '../../theme';
+import { LeavingCard } from './LeavingCard';
+import { PlanState } from './PlanState';
+import { RenameForm } from './RenameForm';
 
 export function AccountTab(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { displayName, email } = useAccount();
+  const [isRenaming, setIsRenaming] = useState(false);
   return (
-    <Page title="">
-      <Spinner />
+    <Page title={t('common.tabs.Profile')}>
+      <PageScroll>
+        <Card>
+          {isRenaming ? (
+            <RenameForm displayName={displayName} onClose={() => setIsRenaming(false)} />
+          ) : (
+            <Row gap="md">
+              <View aria-hidden style={styles.avatar}>
+                <AppText variant="figure" ink="brand">
+                  {[...displayName][0]?.toUpperCase()}
+                </AppText>
+              </View>
+              <View style={styles.identity}>
+                <AppText variant="title">{displayName}</AppText>
+                <AppText ink="muted">{email}</AppText>
+              </View>
+              <IconButton
+                icon="pencil-outline"
+                ink="muted"
+                label={t('profile.rename')}
+                onPress={() => setIsRenaming(true)}
+              />
+            </Row>
+          )}
+        </Card>
+        <PlanState />
+        <StravaSetting />
+        <LeavingCard />
+        <View style={styles.credits}>
+          <AppText variant="caption" ink="muted" centred>
+            {t('profile.credits.places')}
+          </AppText>
+          <AppText variant="caption" ink="muted" centred>
+            {t('profile.credits.type')}
+          </AppText>
+        </View>
+      </PageScroll>
     </Page>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  avatar: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.brandTint,
+  },
+  identity: { flex: 1 },
+  credits: { gap: space.xs, padding: space.sm },
+}));

@@ -1,10 +1,127 @@
-import type { ReactElement } from 'react';
-import { Page, Spinner } from '../../components/kit';
+import type { RaceEvent } from '@orienteering/core';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, Chips, EmptyState, Notice, Page, PageList } from '../../components/kit';
+import { QueryState, Row } from '../../components/kit';
+import { useApiQuery } from '../../hooks/useApi';
+import { useWindowState } from '../../hooks/useWindowStates';
+import type { ScreenProps } from '../../navigation/routes';
+import { space } from '../../theme';
+import { WindowBadge } from '../events/EventFacts';
+import { WithEvent } from '../events/WithEvent';
+import { EventTools } from './EventTools';
+import { groupOf, peopleRows } from './groupPeople';
+import { InviteCard } from './InviteCard';
+import { PersonRow } from './PersonRow';
+import { useInvitation } from './useInvitation';
 
-export function ManageEventScreen(): ReactElement {
+const REFRESH_MS = 10_000;
+
+export function ManageEventScreen({ route }: ScreenProps<'ManageEvent'>): ReactElement {
+  const { t } = useTranslation();
   return (
-    <Page title="">
-      <Spinner />
+    <WithEvent id={route.params.eventId} title={t('manage.title')} ownerOnly>
+      {(event) => <Management event={event} />}
+    </WithEvent>
+  );
+}
+
+function Management({ event }: { event: RaceEvent }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const state = useWindowState(event);
+  const { link, share } = useInvitation(event);
+  const [showsPeople, setShowsPeople] = useState(false);
+  const query = useApiQuery(
+    'listEventPeople',
+    { params: { id: event.id } },
+    { refetchInterval: useIsFocused() && REFRESH_MS },
+  );
+  const people = query.data?.people;
+  const rows = useMemo(() => peopleRows(people ?? []), [people]);
+  const reviewCount = people?.filter((person) => groupOf(person) === 'review').length ?? 0;
+  const peopleLabel = people?.length
+    ? t('manage.peopleTabCounted', { total: people.length })
+    : t('manage.peopleTab');
+
+  const header = (
+    <View style={styles.header}>
+      <Row>
+        <AppText variant="title" role="heading" style={styles.name}>
+          {event.name}
+        </AppText>
+        <WindowBadge state={state} />
+      </Row>
+      <Chips
+        label={t('manage.view')}
+        options={[
+          { value: false, label: t('manage.eventTab') },
+          { value: true, label: peopleLabel },
+        ]}
+        value={showsPeople}
+        onChange={setShowsPeople}
+      />
+      {!showsPeople && reviewCount > 0 && (
+        <Notice tone="warning" message={t('manage.reviews', { count: reviewCount })}>
+          <Button
+            look="outline"
+            label={t('manage.seeReviews')}
+            onPress={() => setShowsPeople(true)}
+          />
+        </Notice>
+      )}
+      {!showsPeople && <InviteCard code={event.code} link={link} />}
+      {!showsPeople && <EventTools event={event} />}
+    </View>
+  );
+  const nobody = people ? (
+    <EmptyState
+      icon="people-outline"
+      title={t('manage.people.emptyTitle')}
+      message={t('manage.people.emptyMessage')}
+    />
+  ) : (
+    <QueryState query={query} />
+  );
+
+  return (
+    <Page
+      title={t('manage.title')}
+      footer={
+        <Row>
+          <Button
+            grow={2}
+            look="secondary"
+            label={t('manage.openEvent')}
+            onPress={() => navigation.navigate('Event', { eventId: event.id }, { pop: true })}
+          />
+          <Button grow={3} icon="share-outline" label={t('manage.invite.share')} onPress={share} />
+        </Row>
+      }
+    >
+      <PageList
+        data={showsPeople ? rows : []}
+        keyExtractor={(row) => ('group' in row ? row.group : row.userId)}
+        ListHeaderComponent={header}
+        ListEmptyComponent={showsPeople ? nobody : undefined}
+        renderItem={({ item }) =>
+          'group' in item ? (
+            <AppText
+              variant="label"
+              ink={item.group === 'review' ? 'warning' : 'muted'}
+              role="heading"
+            >
+              {`${t(`manage.people.${item.group}`)} · ${item.size}`}
+            </AppText>
+          ) : (
+            <PersonRow event={event} person={item} />
+          )
+        }
+      />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: space.md }, name: { flex: 1 } });
