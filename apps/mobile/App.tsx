@@ -9,7 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { DialogHost, ToastHost } from './src/components/kit';
 import './src/i18n';
-import { RootNavigator } from './src/navigation/RootNavigator';
+import { RaceGate } from './src/navigation/RaceGate';
 import { launch } from './src/services/launch';
 import { queryClient } from './src/services/queryClient';
 import { FONT_FILES } from './src/theme/fonts';
@@ -26,7 +26,7 @@ export function App(): ReactElement | null {
           <QueryClientProvider client={queryClient}>
             <StatusBar style="auto" />
             <CrashBoundary>
-              <RootNavigator />
+              <RaceGate />
             </CrashBoundary>
             <DialogHost />
             <ToastHost />

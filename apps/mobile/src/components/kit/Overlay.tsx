@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 
 export interface OverlayProps {
   label: string;
@@ -9,14 +10,7 @@ export interface OverlayProps {
 
 /** Not a `Modal`: on iOS, one that is still closing blocks the next, and share sheets and pickers. */
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
-  useEffect(() => {
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
-
+  useBackButton(onClose);
   return (
     <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       {children}

@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Page, Row } from '../../components/kit';
 import { QrScanner } from '../../components/scanner/QrScanner';
 import { useAwakeScreen } from '../../hooks/useAwakeScreen';
+import { useBackButton } from '../../hooks/useBackButton';
 import { recorder, type LiveRace } from '../../services/race';
 import { COLUMN_WIDTH, space } from '../../theme';
 import { CueBanner } from './CueBanner';
@@ -25,13 +26,7 @@ export function RaceView({ race }: { race: LiveRace }): ReactElement {
   const hasArrived = stayFromMs !== null && !end;
 
   // Back closes the scanner at most. Leaving would let Android shut the speech engine down.
-  useEffect(() => {
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      setScanningAfter(null);
-      return true;
-    });
-    return () => back.remove();
-  }, []);
+  useBackButton(() => setScanningAfter(null));
 
   const footer = (
     <>

@@ -1,0 +1,2 @@
+/** A page cannot take over the browser's Back. */
+export function useBackButton(): void {}
