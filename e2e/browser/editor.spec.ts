@@ -1,4 +1,4 @@
-import { distanceM } from '@orienteering/core';
+import { distanceM, parseCoordinates, type LatLng } from '@orienteering/core';
 import { readCourseFile } from '@orienteering/core/formats';
 import { at, squareDraft } from '@orienteering/core/testing';
 import type { Locator, Page } from '@playwright/test';
@@ -12,6 +12,19 @@ async function drag(page: Page, target: Locator, right: number, down: number): P
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + right, y + height / 2 + down, { steps: 10 });
   await page.mouse.up();
+}
+
+/** The map glides to a new place, so the start is placed until it lands there. */
+async function expectCrossNear(page: Page, place: LatLng, withinM: number): Promise<void> {
+  await expect(async () => {
+    await button(page, 'Place at the cross').click();
+    await button(page, /^Start(?! point)/).click();
+    await button(page, 'Edit').click();
+    const start = parseCoordinates(await page.getByLabel('Latitude').inputValue())!;
+    await button(page, 'Close').click();
+    await button(page, 'Undo').click();
+    expect(distanceM(start, place)).toBeLessThan(withinM);
+  }).toPass();
 }
 
 const rowsOf = (page: Page): Locator => page.getByText(/^Code \d{3}$/);
@@ -79,7 +92,7 @@ test('a course is shaped by pointer and by form, undone, saved and exported', as
   expect(exported!.controls.map(({ code }) => code)).toEqual(['031', '101', '103', '104', '101']);
 });
 
-test('a course is placed with no pointer on the map, by search and coordinates', async ({
+test('a course is placed with no pointer on the map, by search, position and coordinates', async ({
   newPerson,
 }) => {
   const context = { viewport: { width: 1280, height: 800 } };
@@ -93,6 +106,10 @@ test('a course is placed with no pointer on the map, by search and coordinates',
   await button(page, /^Västerås/)
     .first()
     .click();
+  await expectCrossNear(page, { lat: 59.61, lon: 16.55 }, 3000);
+  await button(page, 'Go to my position').click();
+  await expectCrossNear(page, at(0, 0), 10);
+
   await button(page, 'Place at the cross').click();
   await button(page, /^Start(?! point)/).click();
   await editPoint(page, { Latitude: at(0, 0) });

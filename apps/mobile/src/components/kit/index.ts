@@ -17,6 +17,7 @@ export * from './Page';
 export * from './ProgressBar';
 export * from './QueryState';
 export * from './Row';
+export * from './SearchField';
 export * from './Sheet';
 export * from './Slider';
 export * from './StatTile';

@@ -12,7 +12,7 @@ import {
   PageList,
   QueryState,
   Row,
-  TextField,
+  SearchField,
 } from '../../components/kit';
 import { useApiQuery } from '../../hooks/useApi';
 import { space } from '../../theme';
@@ -94,15 +94,7 @@ function CourseList({ courses, refresh }: CourseListProps): ReactElement {
           )}
           {courses.length > 0 && <Row>{buttons(1)}</Row>}
           {(courses.length >= SEARCH_FROM_COUNT || !!search) && (
-            <TextField
-              hideLabel
-              icon="search"
-              label={t('courses.search')}
-              placeholder={t('courses.search')}
-              autoCorrect={false}
-              value={search}
-              onChangeText={setSearch}
-            />
+            <SearchField label={t('courses.search')} value={search} onChangeText={setSearch} />
           )}
           {hasArchive && (
             <Chips

@@ -3,7 +3,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
-import { AppText, ListRow, TextField } from '../../components/kit';
+import { AppText, ListRow, SearchField } from '../../components/kit';
 import { useApiQuery } from '../../hooks/useApi';
 import { radius, space, themedStyles } from '../../theme';
 import { describeError } from '../../utils/format';
@@ -49,13 +49,8 @@ export function PlaceSearch({ onFound }: { onFound: (at: LatLng) => void }): Rea
 
   return (
     <View style={styles.search}>
-      <TextField
-        hideLabel
-        icon="search"
+      <SearchField
         label={t('editor.search.label')}
-        placeholder={t('editor.search.label')}
-        autoCorrect={false}
-        enterKeyHint="search"
         maxLength={200}
         value={text}
         onChangeText={setText}
