@@ -1,5 +1,5 @@
 import { clientsClaim } from 'workbox-core';
-import { matchPrecache, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
+import { getCacheKeyForURL, matchPrecache, precache, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
 /** Every file of the build, filled in by scripts/buildWeb.ts. Nothing else is ever cached here. */
@@ -20,7 +20,12 @@ async function openPage({ request, url }: { request: Request; url: URL }): Promi
   return Promise.race(candidates).catch(() => saved);
 }
 
+precache(APP_FILES);
 registerRoute(new NavigationRoute(openPage));
-precacheAndRoute(APP_FILES);
+// By address alone. Workbox's own route heeds the server's `Vary`, and so finds nothing.
+registerRoute(
+  ({ sameOrigin, url }) => sameOrigin && !!getCacheKeyForURL(url.pathname),
+  async ({ request, url }) => (await matchPrecache(url.pathname)) ?? fetch(request),
+);
 void self.skipWaiting();
 clientsClaim();

@@ -19,4 +19,4 @@ export const MAP_COLORS = {
 } as const;
 
 /** None is green or purple, and they differ in lightness too, for colour-blind eyes. */
-export const TRACK_COLORS = ['#e11d2e', '#1459e6', '#f58a00', '#111827'] as const;
+export const TRACK_COLORS = ['#d90429', '#1459e6', '#dd7000', '#111827'] as const;

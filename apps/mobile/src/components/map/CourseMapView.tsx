@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTileSources } from '../../hooks/useTileSources';
-import { MAP_COLORS } from '../../theme';
+import { MAP_COLORS, TOUCH_TARGET } from '../../theme';
 import { MapFurniture } from './MapFurniture';
 import { viewBounds, type Size } from './scene/camera';
 import { chooseGround } from './scene/ground';
@@ -36,12 +36,14 @@ export function CourseMapView(props: CourseMapViewProps): ReactElement {
 function SizedMap({ size, ...props }: CourseMapViewProps & { size: Size }): ReactElement {
   const { still = false, onMovePoint } = props;
   const insets = { top: 0, right: 0, bottom: 0, left: 0, ...props.insets };
+  const hasZoomButtons = SURFACE.hasMouse && !still;
   const sources = useTileSources(props.map);
   const { camera, surface, onSettle, stopFitting, zoomBy } = useCamera(
     props,
     sources,
     size,
     insets,
+    hasZoomButtons ? TOUCH_TARGET : 0,
   );
   const ground = chooseGround(sources, {
     hasPlatformMap: SURFACE.hasPlatformMap,
@@ -81,10 +83,7 @@ function SizedMap({ size, ...props }: CourseMapViewProps & { size: Size }): Reac
           else props.onPressRunner?.(target.runnerId);
         }}
       />
-      <MapFurniture
-        {...{ camera, ground, insets }}
-        onZoom={SURFACE.hasMouse && !still ? zoomBy : undefined}
-      >
+      <MapFurniture {...{ camera, ground, insets }} onZoom={hasZoomButtons ? zoomBy : undefined}>
         {props.buttons}
       </MapFurniture>
     </>

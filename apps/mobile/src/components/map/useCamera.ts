@@ -40,13 +40,17 @@ export function useCamera(
   sources: TileSources,
   size: Size,
   insets: MapInsets,
+  /** Kept free at the right when the map is fitted. */
+  buttonsPx: number,
 ): CameraControl {
   const { course, follow, still, tracks = [] } = props;
   const subjects = subjectsOf(props, sources);
   const subjectRank = subjects.findIndex((points) => points.length > 0);
   const subject = subjects[subjectRank]!;
+  const fitting = (points: readonly LatLng[]): Camera =>
+    cameraFitting(points, size, { ...insets, right: insets.right + buttonsPx });
   const openingCamera = (): Camera => {
-    const fitted = cameraFitting(subject, size, insets);
+    const fitted = fitting(subject);
     return follow ? cameraOn(follow, fitted.zoom, insets) : fitted;
   };
 
@@ -82,7 +86,7 @@ export function useCamera(
       const shown = points?.length
         ? points
         : subject.concat(...tracks.map((track) => track.points));
-      moveTo(cameraFitting(shown, size, insets));
+      moveTo(fitting(shown));
     },
     centreOn: (point) => moveTo(cameraOn(point, Math.max(camera.zoom, ZOOM.closeUp), insets)),
     centre() {

@@ -41,9 +41,12 @@ export function useScene(
   const held = drag ? route.find(({ points }) => points[0] === drag.point) : undefined;
   const overprint = useMemo(() => {
     const all = drawOverprint(course, route, marks, frame);
-    if (!held) return all;
-    const lifted = new Set(drawOverprint(course, route, marks, frame, held).map(({ key }) => key));
-    return all.filter(({ key }) => !lifted.has(key));
+    const lifted = held ? drawOverprint(course, route, marks, frame, held) : NOTHING;
+    const resting = all.filter(({ key }) => !lifted.some((shape) => shape.key === key));
+    return {
+      course: resting.filter(({ kind }) => kind !== 'text'),
+      numbers: resting.filter(({ kind }) => kind === 'text'),
+    };
   }, [course, route, marks, frame, held]);
   const drawDragged = (): readonly Shape[] => {
     if (!drag || !held) return NOTHING;
@@ -62,7 +65,7 @@ export function useScene(
   const scene = {
     grid,
     tracks: props.tracks?.flatMap(drawTrack) ?? NOTHING,
-    course: overprint,
+    ...overprint,
     moving: [
       ...drawDragged(),
       ...drawNearMisses(course, props.nearMisses, frame),

@@ -26,7 +26,7 @@ export function SplitComparison({ course, runners }: SplitComparisonProps): Reac
   function linesOf(cell: SplitCell | null, isFinish: boolean): [string, string?] {
     if (!cell) return ['–'];
     if (isOrdered)
-      return [formatElapsed(cell.legS) + (cell.isFastest ? ' ★' : ''), formatElapsed(cell.atS)];
+      return [(cell.isFastest ? '★ ' : '') + formatElapsed(cell.legS), formatElapsed(cell.atS)];
     return [
       formatElapsed(cell.atS),
       isFinish ? undefined : t('compare.visit', { number: cell.order }),
@@ -65,7 +65,11 @@ export function SplitComparison({ course, runners }: SplitComparisonProps): Reac
             {cells.map((cell, column) => {
               const [main, aside] = linesOf(cell, seq === null);
               return (
-                <View key={column} role="cell" style={styles.cell}>
+                <View
+                  key={column}
+                  role="cell"
+                  style={[styles.cell, styles.edged, { borderColor: runners[column]!.color }]}
+                >
                   <AppText variant="label" ink={cell?.isFastest ? 'brand' : 'text'} tabular>
                     {main}
                   </AppText>
@@ -95,5 +99,7 @@ const useStyles = themedStyles((colors) => ({
   },
   control: { flex: 0.8 },
   cell: { flex: 1, alignItems: 'flex-end' },
+  // The colour says whose column it is once the names have scrolled away.
+  edged: { paddingRight: space.xs, borderRightWidth: 2 },
   name: { maxWidth: '100%', textAlign: 'right' },
 }));

@@ -127,9 +127,8 @@ export function drawRunners(
       ...lettering,
     });
     if (!spot) continue;
-    const ink = stale ? MAP_COLORS.stale : MAP_COLORS.ink;
     const at = frame.toLatLng(spot);
-    labels.push({ kind: 'text', key: `name ${id}`, at, color: ink, target, ...lettering });
+    labels.push({ kind: 'text', key: `name ${id}`, at, color, target, ...lettering });
   }
   return [...tails, ...dots.reverse(), ...labels];
 }

@@ -24,10 +24,11 @@ export type ShapeOf<Kind extends Shape['kind']> = Extract<Shape, { kind: Kind }>
 /** Bottom to top. A list keeps its identity until something in it changes. */
 export interface Scene {
   grid: readonly Shape[];
-  tracks: readonly Shape[];
   course: readonly Shape[];
-  moving: readonly Shape[];
+  tracks: readonly Shape[];
+  numbers: readonly Shape[];
   handles: readonly Shape[];
+  moving: readonly Shape[];
 }
 
 export const CASING_PX = 2;

@@ -36,10 +36,11 @@ export function MapSurface({ ref, ...props }: SurfaceProps): ReactElement {
 
   const shapes = arrange([
     ...scene.grid,
-    ...scene.tracks,
     ...scene.course,
-    ...scene.moving,
+    ...scene.tracks,
+    ...scene.numbers,
     ...scene.handles,
+    ...scene.moving,
   ]);
 
   return (

@@ -15,7 +15,14 @@ export const SURFACE = {
 };
 
 /** Leaflet's own tile pane is at 200. */
-const DEPTHS = { grid: 150, tracks: 410, course: 420, handles: 430, moving: 440 } as const;
+const DEPTHS = {
+  grid: 150,
+  course: 410,
+  tracks: 420,
+  numbers: 430,
+  handles: 440,
+  moving: 450,
+} as const;
 
 const FILL = { position: 'absolute', inset: 0, zIndex: 0, background: 'none' } as const;
 
