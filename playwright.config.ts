@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './e2e/browser/support/chromium.ts';
+import { findChromium } from './scripts/lib/chromium.js';
 
 export default defineConfig({
   testDir: 'e2e/browser',

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { race } from '../../apps/server/test/support/racing.ts';
 import { FIRST_ACTIVITY_ID, startStravaMock } from '../../apps/server/test/support/stravaMock.ts';
 import type { StravaMock } from '../../apps/server/test/support/stravaMock.ts';
-import { expect, publishCourse, startDemoServer, test as base } from './support/index.ts';
+import { launchServer } from '../support/serverProcess.ts';
+import { expect, publishCourse, test as base } from './support/index.ts';
 
 const test = base.extend<object, { strava: StravaMock }>({
   strava: [
@@ -15,7 +16,7 @@ const test = base.extend<object, { strava: StravaMock }>({
   ],
   server: [
     async ({ strava }, use) => {
-      const server = await startDemoServer(strava.env);
+      const server = await launchServer({ demo: true, env: strava.env });
       await use(server);
       await server.stop();
     },

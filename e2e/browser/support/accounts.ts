@@ -1,8 +1,10 @@
 import type { Api, CourseDraft, EventSettings, RaceEvent, Session } from '@orienteering/core';
 import { localReceipt, type Plan } from '@orienteering/core';
 import { randomUUID } from 'node:crypto';
-import { createHttpApi } from '../../../apps/mobile/src/services/api/httpApi.ts';
 import { squareDraft } from '@orienteering/core/testing';
+import { apiAt } from '../../support/clients.ts';
+
+export { enter as register } from '../../support/clients.ts';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -24,10 +26,10 @@ export async function createAccount(
   baseUrl: string,
   { name = 'Runner', plan = 'free' }: AccountOptions = {},
 ): Promise<Account> {
-  const { token, user } = await createHttpApi({ baseUrl, token: null }).signUp({
+  const { token, user } = await apiAt(baseUrl).signUp({
     body: { email: newEmail(), password: PASSWORD, displayName: name },
   });
-  const api = createHttpApi({ baseUrl, token });
+  const api = apiAt(baseUrl, token);
   if (plan === 'premium') {
     await api.submitReceipt({ body: localReceipt(user.id, Date.now() + 30 * 24 * 3_600_000) });
   }
@@ -43,10 +45,4 @@ export async function publishCourse(
   const { id: courseId } = await api.createCourse({ body: squareDraft(course) });
   const window = { opensAt: Date.now() - 60_000, closesAt: Date.now() + 3_600_000 };
   return api.publishEvent({ body: { courseId, name: 'Club night', ...window, ...event } });
-}
-
-/** Resolves to the id of the new run. */
-export async function register({ api }: Pick<Account, 'api'>, event: RaceEvent): Promise<string> {
-  const { myRun } = await api.register({ params: { id: event.id }, body: { code: event.code } });
-  return myRun!.id;
 }

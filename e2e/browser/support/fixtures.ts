@@ -2,8 +2,8 @@ import type { LatLng } from '@orienteering/core';
 import { test as base, expect } from '@playwright/test';
 import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 import { ORIGIN } from '@orienteering/core/testing';
+import { launchServer, type ServerProcess } from '../../support/serverProcess.ts';
 import { createAccount, type Account, type AccountOptions } from './accounts.ts';
-import { startDemoServer, type DemoServer } from './server.ts';
 
 interface PageOptions {
   path?: string;
@@ -42,11 +42,11 @@ export function signedInStorage(origin: string, { user, token }: Account) {
   return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
-export const test = base.extend<Fixtures, { server: DemoServer }>({
+export const test = base.extend<Fixtures, { server: ServerProcess }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, use) => {
-      const server = await startDemoServer();
+      const server = await launchServer({ demo: true });
       await use(server);
       await server.stop();
     },
