@@ -6,8 +6,10 @@ import {
   newEmail,
   PASSWORD,
   publishCourse,
+  register,
   test,
 } from './support/index.ts';
+import { startRace, tapFinish } from './support/racing.ts';
 import { field, signIn, signUp } from './support/signing.ts';
 
 const noEvents = (page: Page) => page.getByRole('heading', { name: 'No events yet' });
@@ -111,4 +113,34 @@ test('deleting an account asks first, then clears the server and the phone', asy
   await expect(owner.api.getMe()).rejects.toMatchObject({ code: 'signed_out' });
   await signIn(page, owner.user.email);
   await expect(page.getByText('Wrong e-mail address or password.')).toBeVisible();
+});
+
+test('signing out warns of a run raced offline, and the next sign-in sends it', async ({
+  newAccount,
+  openApp,
+}) => {
+  const runner = await newAccount();
+  const event = await publishCourse(await newAccount());
+  const runId = await register(runner, event);
+  const statusOnServer = async () => (await runner.api.getRun({ params: { id: runId } })).status;
+  const page = await openApp({ as: runner, path: `/event/${event.id}/start` });
+  await expect(button(page, 'Start')).toBeEnabled();
+  await page.context().setOffline(true);
+  await startRace(page);
+  await tapFinish(page);
+
+  await button(page, 'Back').click();
+  await expect(button(page, 'View my run')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /^Club night.*Mispunch$/)).toBeVisible();
+  await openTab(page, 'Profile');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 run has not reached the server');
+  await button(page, 'Sign out anyway').click();
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+
+  await page.context().setOffline(false);
+  expect(await statusOnServer()).toBe('registered');
+  await signIn(page, runner.user.email);
+  await expect.poll(statusOnServer).toBe('mispunch');
 });

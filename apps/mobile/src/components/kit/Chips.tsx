@@ -48,6 +48,8 @@ const useStyles = themedStyles((colors) => ({
     gap: space.xs,
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.raised,
   },
   chosen: { backgroundColor: colors.brand },

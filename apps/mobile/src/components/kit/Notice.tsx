@@ -40,7 +40,7 @@ export function Notice({
           </AppText>
         )}
         <AppText>{message}</AppText>
-        {children}
+        {!!children && <View style={styles.actions}>{children}</View>}
       </View>
     </View>
   );
@@ -49,4 +49,5 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: radius.md },
   body: { flex: 1, gap: space.xs },
+  actions: { gap: space.sm, marginTop: space.xs },
 });

@@ -32,7 +32,7 @@ export function AccountTab(): ReactElement {
                 <AppText ink="muted">{email}</AppText>
               </View>
               <IconButton
-                icon="pencil-outline"
+                icon="create-outline"
                 ink="muted"
                 label={t('profile.rename')}
                 onPress={() => setIsRenaming(true)}

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Card, Page, PageScroll } from '../../components/kit';
-import { Logo } from '../../components/Logo';
-import { space } from '../../theme';
+import { radius, space } from '../../theme';
 
 interface AuthPageProps {
   title: string;
@@ -20,7 +19,12 @@ export function AuthPage({ title, below, children }: AuthPageProps): ReactElemen
       <PageScroll>
         <View style={[styles.column, { paddingTop: useSafeAreaInsets().top }]}>
           <View style={styles.brand}>
-            <Logo size={56} />
+            <Image
+              source={require('../../../assets/icon.png')}
+              alt=""
+              aria-hidden
+              style={styles.logo}
+            />
             <AppText variant="figure" centred>
               {t('common.appName')}
             </AppText>
@@ -51,6 +55,7 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   brand: { alignItems: 'center', gap: space.xs, marginBottom: space.sm },
+  logo: { width: 64, height: 64, marginBottom: space.xs, borderRadius: radius.lg },
   card: { padding: space.xl },
   below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
 });

@@ -22,14 +22,21 @@ interface EventBadgesProps {
   state: WindowState;
   /** A run on this phone is newer news than the server's. */
   localStatus?: RunStatus;
+  /** A heading above already says whether the event is open. */
+  underHeading?: boolean;
 }
 
-export function EventBadges({ event, state, localStatus }: EventBadgesProps): ReactElement {
+export function EventBadges({
+  event,
+  state,
+  localStatus,
+  underHeading,
+}: EventBadgesProps): ReactElement {
   const { t } = useTranslation();
   const status = localStatus ?? event.myRun?.status;
   return (
     <Row wrap gap="xs">
-      <WindowBadge state={state} />
+      {!underHeading && <WindowBadge state={state} />}
       {event.liveEnabled && state !== 'closed' && (
         <Badge label={t('events.live')} tone="danger" icon="radio-outline" />
       )}

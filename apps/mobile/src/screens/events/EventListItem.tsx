@@ -27,10 +27,14 @@ export const EventListItem = memo(function EventListItem(props: EventListItemPro
         <AppText variant="heading" numberOfLines={2}>
           {event.name}
         </AppText>
-        <Detail icon="map-outline" text={describeEventCourse(event)} />
-        <Detail icon="calendar-outline" text={formatWindow(event)} />
-        <Detail icon="people-outline" text={t('events.runners', { count: event.runnerCount })} />
-        <EventBadges {...props} />
+        <Detail small icon="map-outline" text={describeEventCourse(event)} />
+        <Detail small icon="calendar-outline" text={formatWindow(event)} />
+        <Detail
+          small
+          icon="people-outline"
+          text={t('events.runners', { count: event.runnerCount })}
+        />
+        <EventBadges {...props} underHeading />
       </View>
     </Card>
   );

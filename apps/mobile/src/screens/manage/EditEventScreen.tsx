@@ -29,7 +29,10 @@ function EditForm({ event }: { event: RaceEvent }): ReactElement {
   const save = useAction(changeEvent, { onError: undefined });
   const form = useSettingsForm(settingsOf(event), save.isSuccess);
   const submit = form.handleSubmit((settings) =>
-    save.mutate({ ...settings, id: event.id }, { onError: (error) => showOnForm(form, error) }),
+    save.mutate(
+      { ...event, ...settings, liveEnabled: event.liveEnabled },
+      { onError: (error) => showOnForm(form, error) },
+    ),
   );
 
   useEffect(() => {

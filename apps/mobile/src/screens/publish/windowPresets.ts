@@ -19,7 +19,7 @@ export function windowPresets(nowMs: number): Record<PresetName, StartWindow> {
     today: between(now, endOfDay(now)),
     tomorrow: between(startOfDay(tomorrow), endOfDay(tomorrow)),
     weekend: between(max([now, startOfDay(subDays(sunday, 1))]), sunday),
-    week: between(now, endOfDay(addDays(now, 7))),
-    month: between(now, endOfDay(addMonths(now, 1))),
+    week: between(now, addDays(now, 7)),
+    month: between(now, addMonths(now, 1)),
   };
 }

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Chips, EmptyState, Notice, Page, PageList } from '../../components/kit';
-import { QueryState, TextField } from '../../components/kit';
+import { QueryState, SearchField } from '../../components/kit';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
 import { matching } from '../../utils/search';
@@ -66,15 +66,7 @@ function ResultsTable({ event }: { event: RaceEvent }): ReactElement {
             onChange={setShowsSplits}
           />
           {standings.length > ROWS_AT_A_GLANCE && (
-            <TextField
-              hideLabel
-              icon="search"
-              label={t('results.search')}
-              placeholder={t('results.search')}
-              autoCorrect={false}
-              value={search}
-              onChangeText={setSearch}
-            />
+            <SearchField label={t('results.search')} value={search} onChangeText={setSearch} />
           )}
           <AppText variant="caption" ink="muted">
             {t(showsSplits ? splitsHint : 'results.tapHint')}

@@ -2,3 +2,9 @@ import { configure } from '@testing-library/react-native';
 import '../../../src/i18n';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// Queries and lists update on timers of their own, which tests await with `findBy`, not `act`.
+const reportError = console.error;
+console.error = (...details: unknown[]) => {
+  if (!String(details[0]).includes('not wrapped in act')) reportError(...details);
+};
