@@ -63,6 +63,7 @@ export function* tilesIn(source: TileSource, area: Bounds, z: number): Generator
   const wanted = tileBox(area, z);
   const covered = tileBox(source.bounds, z);
   const columns = 2 ** z;
+  covered.right = Math.min(covered.right, covered.left + columns - 1);
   const bottom = Math.min(wanted.bottom, covered.bottom);
   // Either box may reach over the date line.
   for (const turn of [0, -columns, columns]) {
