@@ -82,15 +82,6 @@ export function CandidateList({ preview, onPickAnother }: CandidateListProps): R
       <Card title={t('editor.map.title')}>
         <MapChooser mapId={mapId} start={start} onChange={setMapId} />
       </Card>
-      {candidates.length > 1 && !isPremium && (
-        <Notice icon="diamond-outline" message={t('importing.oneOnly')}>
-          <Button
-            look="outline"
-            label={t('importing.upgrade')}
-            onPress={() => openUpgrade('moreCourses')}
-          />
-        </Notice>
-      )}
       <Row>
         <AppText variant="heading" role="heading" style={styles.fill}>
           {t('importing.found', { count: candidates.length })}
@@ -128,6 +119,17 @@ export function CandidateList({ preview, onPickAnother }: CandidateListProps): R
           data={candidates}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={header}
+          ListFooterComponent={
+            candidates.length > 1 && !isPremium ? (
+              <Notice icon="diamond-outline" message={t('importing.oneOnly')}>
+                <Button
+                  look="outline"
+                  label={t('importing.upgrade')}
+                  onPress={() => openUpgrade('moreCourses')}
+                />
+              </Notice>
+            ) : null
+          }
           renderItem={({ item }) => (
             <CandidateCard
               course={item.course}
