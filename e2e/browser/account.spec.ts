@@ -81,7 +81,8 @@ test('a magic link makes an account, is spent only by a tap, and lets a password
   await button(page, 'Save password').click();
   await expect(noEvents(page)).toBeVisible();
 
-  const otherPhone = await openApp({ path: printedLink() });
+  const otherPhone = await openApp({ path: printedLink(), context: { userAgent: 'Android' } });
+  await expect(button(otherPhone, 'Open in the app')).toBeVisible();
   await button(otherPhone, 'Continue').click();
   await expect(otherPhone.getByRole('alert')).toContainText('link');
   await button(otherPhone, 'Back to sign-in').click();

@@ -44,7 +44,6 @@ export function signedInStorage(origin: string, { user, token }: Account) {
 
 export const test = base.extend<Fixtures, { server: ServerProcess }>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, use) => {
       const server = await launchServer({ demo: true });
       await use(server);
@@ -53,7 +52,6 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  // eslint-disable-next-line no-empty-pattern
   allowedErrors: ({}, use) => use([...HANDLED_FAILURES]),
 
   newAccount: ({ server }, use) => use((options) => createAccount(server.url, options)),

@@ -1,8 +1,12 @@
 import { isApiError, routes } from '@orienteering/core';
 import type { InputOf, ReplyOf, RouteName } from '@orienteering/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type { UseMutationOptions, UseMutationResult } from '@tanstack/react-query';
-import type { UseQueryOptions, UseQueryResult } from '@tanstack/react-query';
+import type {
+  UseMutationOptions,
+  UseMutationResult,
+  UseQueryOptions,
+  UseQueryResult,
+} from '@tanstack/react-query';
 import type { z } from 'zod';
 import { showToast } from '../components/kit';
 import { api } from '../services/api';

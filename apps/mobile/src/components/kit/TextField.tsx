@@ -33,7 +33,12 @@ export function TextField({
 
   const box = (
     <View
-      style={[styles.box, focused && styles.focused, !!error && styles.faulty, hideLabel && style]}
+      style={[
+        styles.box,
+        focused && styles.focused,
+        !!error && (focused ? styles.focusedFaulty : styles.faulty),
+        hideLabel && style,
+      ]}
     >
       {icon && <Icon name={icon} />}
       <TextInput
@@ -78,6 +83,7 @@ const useStyles = themedStyles((colors) => ({
   },
   focused: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
   faulty: { borderColor: colors.danger },
+  focusedFaulty: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {
     flex: 1,
     minWidth: 0,

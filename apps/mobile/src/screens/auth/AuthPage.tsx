@@ -2,17 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, Card, Page, PageScroll } from '../../components/kit';
+import { AppText, Button, Card, Page, PageScroll } from '../../components/kit';
 import { radius, space } from '../../theme';
 
 interface AuthPageProps {
   title: string;
-  /** The way to the other sign-in screens, under the card. */
-  below?: ReactNode;
+  /** The way to another screen, under the card. */
+  otherWay?: { question?: string; label: string; onPress: () => void };
   children: ReactNode;
 }
 
-export function AuthPage({ title, below, children }: AuthPageProps): ReactElement {
+export function AuthPage({ title, otherWay, children }: AuthPageProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Page>
@@ -38,7 +38,12 @@ export function AuthPage({ title, below, children }: AuthPageProps): ReactElemen
             </AppText>
             {children}
           </Card>
-          <View style={styles.below}>{below}</View>
+          {otherWay && (
+            <View style={styles.below}>
+              <AppText ink="muted">{otherWay.question}</AppText>
+              <Button look="plain" label={otherWay.label} onPress={otherWay.onPress} />
+            </View>
+          )}
         </View>
       </PageScroll>
     </Page>

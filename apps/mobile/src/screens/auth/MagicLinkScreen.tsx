@@ -4,11 +4,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, FormError, FormTextField, Notice } from '../../components/kit';
+import { OpenInAppButton } from '../../components/OpenInAppButton';
 import { useAction } from '../../hooks/useApi';
 import { useObserved } from '../../hooks/useObserved';
 import type { ScreenProps } from '../../navigation/routes';
 import { api } from '../../services/api';
-import { openInApp } from '../../services/appLink';
 import { session } from '../../services/session';
 import { showOnForm } from '../../utils/formErrors';
 import { AuthPage } from './AuthPage';
@@ -52,24 +52,21 @@ function Redemption({ token, navigation }: { token: string } & Pick<Props, 'navi
 
   const isWhole = !!token && routes.redeemMagicLink.body.safeParse({ token }).success;
   const isUsable = isWhole && !isApiError(redeem.error, 'bad_link');
-  const leave = (
-    <Button
-      look={isUsable ? 'plain' : 'primary'}
-      label={t(current ? 'auth.redeem.home' : 'auth.redeem.signIn')}
-      onPress={() => navigation.reset({ routes: [{ name: current ? 'Home' : 'SignIn' }] })}
-    />
-  );
+  const leave = {
+    label: t(current ? 'auth.redeem.home' : 'auth.redeem.signIn'),
+    onPress: () => navigation.reset({ routes: [{ name: current ? 'Home' : 'SignIn' }] }),
+  };
 
   if (!isUsable) {
     return (
       <AuthPage title={t('auth.redeem.title')}>
         <Notice tone="danger" message={redeem.error?.message ?? t('auth.redeem.incomplete')} />
-        {leave}
+        <Button {...leave} />
       </AuthPage>
     );
   }
   return (
-    <AuthPage title={t('auth.redeem.title')} below={leave}>
+    <AuthPage title={t('auth.redeem.title')} otherWay={leave}>
       <AppText ink="muted">
         {t(needsName ? 'auth.redeem.needsName' : 'auth.redeem.explain')}
       </AppText>
@@ -89,14 +86,7 @@ function Redemption({ token, navigation }: { token: string } & Pick<Props, 'navi
       )}
       <FormError control={form.control} />
       <Button label={t('auth.redeem.continue')} busy={redeem.isPending} onPress={submit} />
-      {openInApp && (
-        <Button
-          look="secondary"
-          icon="phone-portrait-outline"
-          label={t('auth.redeem.openApp')}
-          onPress={() => openInApp?.(`magic?token=${encodeURIComponent(token)}`)}
-        />
-      )}
+      <OpenInAppButton path={`magic?token=${encodeURIComponent(token)}`} />
     </AuthPage>
   );
 }

@@ -41,16 +41,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     <>
       <AuthPage
         title={t('auth.signIn.title')}
-        below={
-          <>
-            <AppText ink="muted">{t('auth.signIn.newHere')}</AppText>
-            <Button
-              look="plain"
-              label={t('auth.signUp.title')}
-              onPress={() => navigation.navigate('SignUp')}
-            />
-          </>
-        }
+        otherWay={{
+          question: t('auth.signIn.newHere'),
+          label: t('auth.signUp.title'),
+          onPress: () => navigation.navigate('SignUp'),
+        }}
       >
         {expired && <Notice tone="warning" message={t('auth.signIn.expired')} />}
         <InvitationNotice />

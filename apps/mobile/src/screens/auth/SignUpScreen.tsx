@@ -3,7 +3,7 @@ import { isApiError, routes, type InputOf } from '@orienteering/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, FormError, FormTextField } from '../../components/kit';
+import { Button, FormError, FormTextField } from '../../components/kit';
 import { useAction } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/routes';
 import { api } from '../../services/api';
@@ -33,16 +33,11 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
   return (
     <AuthPage
       title={t('auth.signUp.title')}
-      below={
-        <>
-          <AppText ink="muted">{t('auth.signUp.haveAccount')}</AppText>
-          <Button
-            look="plain"
-            label={t('auth.signIn.title')}
-            onPress={() => navigation.popTo('SignIn')}
-          />
-        </>
-      }
+      otherWay={{
+        question: t('auth.signUp.haveAccount'),
+        label: t('auth.signIn.title'),
+        onPress: () => navigation.popTo('SignIn'),
+      }}
     >
       <InvitationNotice />
       <FormTextField

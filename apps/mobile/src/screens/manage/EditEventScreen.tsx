@@ -2,8 +2,16 @@ import type { RaceEvent } from '@orienteering/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FormError, FormTextField, Page, PageScroll } from '../../components/kit';
-import { Row, showToast } from '../../components/kit';
+import {
+  Button,
+  Card,
+  FormError,
+  FormTextField,
+  Page,
+  PageScroll,
+  Row,
+  showToast,
+} from '../../components/kit';
 import { useAction } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/routes';
 import { serverNow } from '../../services/api/serverClock';

@@ -19,7 +19,7 @@ export function InviteCard({ code, link }: { code: string; link: string }): Reac
         <AppText variant="caption" ink="brand">
           {t('manage.invite.code')}
         </AppText>
-        <AppText variant="hero" selectable testID="event-code" style={styles.code}>
+        <AppText variant="hero" selectable style={styles.code}>
           {code}
         </AppText>
         <AppText variant="caption" ink="muted" selectable centred>

@@ -3,8 +3,17 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, Chips, EmptyState, Notice, Page, PageList } from '../../components/kit';
-import { QueryState, Row } from '../../components/kit';
+import {
+  AppText,
+  Button,
+  Chips,
+  EmptyState,
+  Notice,
+  Page,
+  PageList,
+  QueryState,
+  Row,
+} from '../../components/kit';
 import { useApiQuery } from '../../hooks/useApi';
 import { useWindowState } from '../../hooks/useWindowStates';
 import type { ScreenProps } from '../../navigation/routes';

@@ -4,8 +4,20 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Button, Card, FormError, FormTextField, Notice } from '../../components/kit';
-import { Page, PageScroll, QueryState, Row, showToast, usableData } from '../../components/kit';
+import {
+  AppText,
+  Button,
+  Card,
+  FormError,
+  FormTextField,
+  Notice,
+  Page,
+  PageScroll,
+  QueryState,
+  Row,
+  showToast,
+  usableData,
+} from '../../components/kit';
 import { CourseThumbnail } from '../../components/map';
 import { useIsPremium } from '../../hooks/useAccount';
 import { useAction, useApiQuery } from '../../hooks/useApi';

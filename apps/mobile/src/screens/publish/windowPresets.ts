@@ -1,6 +1,15 @@
 import type { StartWindow } from '@orienteering/core';
-import { addDays, addHours, addMonths, endOfDay, endOfISOWeek, max } from 'date-fns';
-import { startOfDay, startOfMinute, subDays } from 'date-fns';
+import {
+  addDays,
+  addHours,
+  addMonths,
+  endOfDay,
+  endOfISOWeek,
+  max,
+  startOfDay,
+  startOfMinute,
+  subDays,
+} from 'date-fns';
 
 const between = (opens: Date, closes: Date): StartWindow => ({
   opensAt: startOfMinute(opens).getTime(),

@@ -2,8 +2,16 @@ import type { RaceEvent } from '@orienteering/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Chips, EmptyState, Notice, Page, PageList } from '../../components/kit';
-import { QueryState, SearchField } from '../../components/kit';
+import {
+  AppText,
+  Chips,
+  EmptyState,
+  Notice,
+  Page,
+  PageList,
+  QueryState,
+  SearchField,
+} from '../../components/kit';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
 import { matching } from '../../utils/search';
