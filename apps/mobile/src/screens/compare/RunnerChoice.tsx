@@ -7,7 +7,7 @@ import {
   ListRow,
   QueryState,
   Sheet,
-  TextField,
+  SearchField,
   usableData,
 } from '../../components/kit';
 import { useAccount } from '../../hooks/useAccount';
@@ -44,15 +44,7 @@ export function RunnerChoice({
     <Sheet title={t('compare.add')} onClose={onClose}>
       {!candidates && <QueryState query={query} />}
       {!!candidates?.length && (
-        <TextField
-          hideLabel
-          icon="search-outline"
-          label={t('compare.search')}
-          placeholder={t('compare.search')}
-          autoCorrect={false}
-          value={search}
-          onChangeText={setSearch}
-        />
+        <SearchField label={t('compare.search')} value={search} onChangeText={setSearch} />
       )}
       {found.slice(0, MOST_ROWS).map((result) => (
         <ListRow

@@ -1,8 +1,9 @@
 import type { RaceEvent } from '@orienteering/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { AppText, Badge, IconButton, Row, TextField } from '../../components/kit';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { AppText, Badge, IconButton, Row, SearchField } from '../../components/kit';
 import {
   CourseMapView,
   MapLayout,
@@ -22,6 +23,7 @@ export function LiveField({ event }: { event: RaceEvent }): ReactElement {
   const { t } = useTranslation();
   const { connection, refusal, runners } = useLiveRunners(event);
   const map = useRef<CourseMapHandle>(null);
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState<{ id: string; followed: boolean } | null>(null);
 
@@ -36,8 +38,10 @@ export function LiveField({ event }: { event: RaceEvent }): ReactElement {
     const { lat, lon } = position;
     return [{ id, lat, lon, label: name ?? unnamed, note, color, stale, selected }];
   });
-  const choose = (id: string): void =>
+  const choose = (id: string): void => {
+    Keyboard.dismiss();
     setChosen(id === chosen?.id && chosen.followed ? null : { id, followed: true });
+  };
   const outCount = runners.filter(({ status }) => status === 'running').length;
 
   const courseMap = (
@@ -64,7 +68,7 @@ export function LiveField({ event }: { event: RaceEvent }): ReactElement {
   );
 
   return (
-    <MapLayout map={courseMap} panelShare={0.4} fixedPanel>
+    <MapLayout map={courseMap} panelShare={isTyping ? 0.75 : 0.4} fixedPanel>
       <View style={styles.header}>
         <Row role="status">
           <AppText variant="heading" style={styles.count}>
@@ -77,15 +81,7 @@ export function LiveField({ event }: { event: RaceEvent }): ReactElement {
           />
         </Row>
         {runners.length >= SEARCH_FROM && (
-          <TextField
-            hideLabel
-            icon="search-outline"
-            label={t('live.search')}
-            placeholder={t('live.search')}
-            autoCorrect={false}
-            value={search}
-            onChangeText={setSearch}
-          />
+          <SearchField label={t('live.search')} value={search} onChangeText={setSearch} />
         )}
       </View>
       <FlatList

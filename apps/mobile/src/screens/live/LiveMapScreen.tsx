@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Page, QueryState, usableData } from '../../components/kit';
 import { useIsPremium } from '../../hooks/useAccount';
 import { useApiQuery } from '../../hooks/useApi';
@@ -17,5 +19,13 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>): ReactElement {
     if (!event) return <QueryState query={query} />;
     return isPremium ? <LiveField event={event} /> : <LiveRefusal reason="premium_required" />;
   }
-  return <Page title={t('live.title')}>{content()}</Page>;
+  return (
+    <Page title={t('live.title')}>
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+        {content()}
+      </KeyboardAvoidingView>
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

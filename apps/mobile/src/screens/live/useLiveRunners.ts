@@ -1,7 +1,6 @@
 import type { RaceEvent } from '@orienteering/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useApiQuery } from '../../hooks/useApi';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTicking } from '../../hooks/useTicking';
 import { serverNow } from '../../services/api/serverClock';
 import { NOT_YET_LIVE, watchEvent, type LiveView } from '../../services/live';
@@ -16,9 +15,7 @@ export function useLiveRunners({
   course,
 }: RaceEvent): Omit<LiveView, 'positions'> & { runners: LiveRunner[] } {
   const [{ connection, refusal, positions }, setView] = useState(NOT_YET_LIVE);
-  const isOnline = useIsOnline();
-  // Starting afresh when the network returns skips what is left of the backoff.
-  useEffect(() => watchEvent(id, setView), [id, isOnline]);
+  useEffect(() => watchEvent(id, setView), [id]);
 
   const now = useTicking(serverNow);
   const { data, refetch } = useApiQuery(
@@ -38,5 +35,5 @@ export function useLiveRunners({
     return () => clearInterval(timer);
   }, [lacksNames, refetch]);
 
-  return { connection: isOnline ? connection : 'reconnecting', refusal, runners };
+  return { connection, refusal, runners };
 }
