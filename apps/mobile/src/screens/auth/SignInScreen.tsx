@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isApiError, routes, type InputOf } from '@orienteering/core';
+import { routes, type InputOf } from '@orienteering/core';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,12 +28,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   });
   const signIn = useAction(
     (body: InputOf<'signIn'>['body']) => api.signIn({ body }).then(session.begin),
-    {
-      onError: (error) =>
-        isApiError(error, 'wrong_password')
-          ? form.setError('password', { message: t('auth.signIn.wrongPassword') })
-          : showOnForm(form, error),
-    },
+    { onError: (error) => showOnForm(form, error) },
   );
   const submit = form.handleSubmit((body) => signIn.mutate(body));
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isApiError, routes, type InputOf } from '@orienteering/core';
+import { routes, type InputOf } from '@orienteering/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,12 +21,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
   });
   const signUp = useAction(
     (body: InputOf<'signUp'>['body']) => api.signUp({ body }).then(session.begin),
-    {
-      onError: (error) =>
-        isApiError(error, 'email_taken')
-          ? form.setError('email', { message: error.message })
-          : showOnForm(form, error),
-    },
+    { onError: (error) => showOnForm(form, error) },
   );
   const submit = form.handleSubmit((body) => signUp.mutate(body));
 
