@@ -76,8 +76,12 @@ export function useCamera(
   });
   useEffect(() => showNewMap(), [sources.own?.id]);
 
+  const centredOn = useRef<LatLng>(null);
   const keepUp = useEffectEvent(() => {
-    if (follow) surface.current?.panTo(cameraOn(follow, camera.zoom, insets).centre);
+    // A pan would cut short the zoom that `centreOn` has just begun.
+    if (follow && follow !== centredOn.current) {
+      surface.current?.panTo(cameraOn(follow, camera.zoom, insets).centre);
+    }
   });
   useEffect(() => keepUp(), [follow?.lat, follow?.lon]);
 
@@ -88,7 +92,10 @@ export function useCamera(
         : subject.concat(...tracks.map((track) => track.points));
       moveTo(fitting(shown));
     },
-    centreOn: (point) => moveTo(cameraOn(point, Math.max(camera.zoom, ZOOM.closeUp), insets)),
+    centreOn(point) {
+      centredOn.current = point;
+      moveTo(cameraOn(point, Math.max(camera.zoom, ZOOM.closeUp), insets));
+    },
     centre() {
       stopFitting();
       return visibleCentre(camera, insets);

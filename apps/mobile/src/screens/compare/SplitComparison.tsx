@@ -73,11 +73,9 @@ export function SplitComparison({ course, runners }: SplitComparisonProps): Reac
                   <AppText variant="label" ink={cell?.isFastest ? 'brand' : 'text'} tabular>
                     {main}
                   </AppText>
-                  {aside && (
-                    <AppText variant="caption" ink="muted" tabular>
-                      {aside}
-                    </AppText>
-                  )}
+                  <AppText variant="caption" ink="muted" tabular>
+                    {aside}
+                  </AppText>
                 </View>
               );
             })}
