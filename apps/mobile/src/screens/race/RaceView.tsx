@@ -30,6 +30,14 @@ export function RaceView({ race }: { race: LiveRace }): ReactElement {
 
   const footer = (
     <>
+      {course.punchMethod !== 'gps' && (
+        <Button
+          label={t(isScanning ? 'race.scan.close' : 'race.scan.open')}
+          icon={isScanning ? 'map-outline' : 'qr-code-outline'}
+          onPress={() => setScanningAfter(isScanning ? null : punches.length)}
+          style={styles.scan}
+        />
+      )}
       <Row gap="lg">
         <Button
           label={t('race.quit')}
@@ -44,14 +52,6 @@ export function RaceView({ race }: { race: LiveRace }): ReactElement {
           onHold={wouldMispunch(course, punches) ? () => setAsking('finish') : recorder.finish}
         />
       </Row>
-      {course.punchMethod !== 'gps' && (
-        <Button
-          label={t(isScanning ? 'race.scan.close' : 'race.scan.open')}
-          icon={isScanning ? 'map-outline' : 'qr-code-outline'}
-          onPress={() => setScanningAfter(isScanning ? null : punches.length)}
-          style={styles.scan}
-        />
-      )}
     </>
   );
 
