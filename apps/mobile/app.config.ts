@@ -1,15 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 
-const {
-  APP_VARIANT,
-  EXPO_PUBLIC_API_URL = '',
-  GOOGLE_MAPS_API_KEY,
-  ANDROID_PACKAGE = 'org.example.gpsorienteering',
-  IOS_BUNDLE_ID = 'org.example.gpsorienteering',
-} = process.env;
-
-const isDevelopment = APP_VARIANT === 'development';
+const EXAMPLE_ID = 'org.example.gpsorienteering';
+const isDevelopment = process.env.APP_VARIANT === 'development';
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const LOCATION_IN_USE = 'Your location punches controls and records your track during a race.';
 const LOCATION_ALWAYS =
@@ -24,7 +18,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
-    bundleIdentifier: IOS_BUNDLE_ID,
+    bundleIdentifier: process.env.IOS_BUNDLE_ID || EXAMPLE_ID,
     supportsTablet: true,
     infoPlist: {
       NSAppTransportSecurity: {
@@ -35,7 +29,7 @@ const config: ExpoConfig = {
     },
   },
   android: {
-    package: ANDROID_PACKAGE,
+    package: process.env.ANDROID_PACKAGE || EXAMPLE_ID,
     // A backup would carry tracks to Google, and bring back a race that ended long ago.
     allowBackup: false,
     adaptiveIcon: {
@@ -79,13 +73,13 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     './plugins/withStoreBilling.js',
   ],
 };
 
 function requireSecureServer(): void {
-  if (isDevelopment || EXPO_PUBLIC_API_URL.startsWith('https://')) return;
+  if (isDevelopment || process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) return;
   throw new Error(
     'A release build needs EXPO_PUBLIC_API_URL to be an https:// address. ' +
       'For a development build, set APP_VARIANT=development.',
@@ -93,7 +87,7 @@ function requireSecureServer(): void {
 }
 
 function requireMapsKey(): void {
-  if (GOOGLE_MAPS_API_KEY) return;
+  if (mapsKey) return;
   throw new Error(
     'An Android build needs GOOGLE_MAPS_API_KEY: without it, the first map crashes the app. ' +
       'Create a key for the Maps SDK for Android in the Google Cloud console.',

@@ -10,9 +10,16 @@ import { useCameraPermissions } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { Linking, Platform } from 'react-native';
 import { feedRaces } from '../../src/services/location/feedRaces';
-import { raceClocks, recorder, skipRaceTime } from '../../src/services/race';
-import { deliverToTask, isWatched, location, locationAt } from './support/location';
-import { reportToWatchers, resetPhone } from './support/location';
+import { localRuns, raceClocks, recorder, skipRaceTime } from '../../src/services/race';
+import { session } from '../../src/services/session';
+import {
+  deliverToTask,
+  isWatched,
+  location,
+  locationAt,
+  reportToWatchers,
+  resetPhone,
+} from './support/location';
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
@@ -185,6 +192,19 @@ describe('Race', () => {
     await press('Keep going');
     await waitFor(() => expect(screen.queryByText('You are at the finish')).toBeNull());
     expect(recorder.get().phase).toBe('racing');
+  });
+
+  test('goes on through a 401, which only then leads to sign-in', async () => {
+    const { fake } = await startRace();
+    fake.switches.refuseWith = 401;
+    await runTo(at(200, 0));
+    await waitFor(() => expect(session.get().expired).toBe(true));
+    await runTo(at(200, 200));
+    expect(screen.getByLabelText('Controls: 2/3')).toBeOnTheScreen();
+
+    for (const place of [at(0, 200), ORIGIN]) await runTo(place);
+    await button('Sign in');
+    expect(localRuns.get()![0]).toMatchObject({ status: 'finished', sync: 'pending' });
   });
 
   test('says so when GPS will not start, and tries again', async () => {

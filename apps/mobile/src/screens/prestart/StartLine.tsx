@@ -2,8 +2,17 @@ import { isApiError, UnreachableError, WORST_STARTING_ACCURACY_M } from '@orient
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Card, ListRow, Notice, Page, PageScroll } from '../../components/kit';
-import { showToast, SwitchRow } from '../../components/kit';
+import {
+  AppText,
+  Button,
+  Card,
+  ListRow,
+  Notice,
+  Page,
+  PageScroll,
+  showToast,
+  SwitchRow,
+} from '../../components/kit';
 import { LocationAccessNotice } from '../../components/LocationAccessNotice';
 import { useAccount, useIsPremium, useServerInfo } from '../../hooks/useAccount';
 import { useAwakeScreen } from '../../hooks/useAwakeScreen';

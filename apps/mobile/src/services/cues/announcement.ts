@@ -1,5 +1,11 @@
-import { distanceM, isAway, outcomeOf, requiredPunchCount } from '@orienteering/core';
-import { controlLabel, unpunchedControls } from '@orienteering/core';
+import {
+  distanceM,
+  isAway,
+  outcomeOf,
+  requiredPunchCount,
+  controlLabel,
+  unpunchedControls,
+} from '@orienteering/core';
 import type { Cue, Punch, RaceCourse } from '@orienteering/core';
 import { i18n } from '../../i18n';
 import type { LiveRace } from '../race';
