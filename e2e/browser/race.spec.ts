@@ -1,11 +1,26 @@
 import type { LatLng } from '@orienteering/core';
 import { at, ORIGIN } from '@orienteering/core/testing';
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, publishCourse, register, test } from './support/index.ts';
+import { expect, expectAccessible, publishCourse, register } from './support/index.ts';
+import { test as base, type Person } from './support/index.ts';
 import { finishAt, moveTo, punchAt, resultCard, skipTime } from './support/racing.ts';
 import { startRace, tapFinish } from './support/racing.ts';
 
 const CONTROLS = [at(200, 0), at(200, 200), at(0, 200)] as const;
+
+const test = base.extend<{ atStart: Person & { id: string } }>({
+  /** A free runner with Pre-start open, and the id of their run. */
+  async atStart({ newAccount, openApp }, use) {
+    const runner = await newAccount();
+    const event = await publishCourse(runner);
+    const id = await register(runner, event);
+    await use({
+      ...runner,
+      id,
+      page: await openApp({ as: runner, path: `/event/${event.id}/start` }),
+    });
+  },
+});
 
 const controlCount = (page: Page) => page.getByRole('group', { name: /^Controls:/ });
 
@@ -50,14 +65,8 @@ test('acceptance 4: a fix 12 m from control 1 punches it once, and the voice say
   await expectAccessible(page);
 });
 
-test('acceptance 5: a fix 20 m from control 1 does not punch it', async ({
-  newAccount,
-  openApp,
-}) => {
-  const runner = await newAccount();
-  const event = await publishCourse(runner);
-  const id = await register(runner, event);
-  const page = await openApp({ as: runner, path: `/event/${event.id}/start` });
+test('acceptance 5: a fix 20 m from control 1 does not punch it', async ({ atStart }) => {
+  const { page, api, id } = atStart;
   await moveTo(page, ORIGIN, 21);
   await expect(page.getByText('GPS is too weak to start')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Start', exact: true })).toBeDisabled();
@@ -71,7 +80,7 @@ test('acceptance 5: a fix 20 m from control 1 does not punch it', async ({
   await page.getByRole('button', { name: 'Quit the race' }).click();
   await expect(resultCard(page)).toContainText('Did not finish');
   await expect
-    .poll(() => runner.api.getRun({ params: { id } }))
+    .poll(() => api.getRun({ params: { id } }))
     .toMatchObject({ status: 'dnf', punches: [] });
 });
 
@@ -141,14 +150,9 @@ test('acceptance 9: a race finished offline is pending sync, then appears in Res
 });
 
 test('a second tab cannot race until the first is closed, and then carries the race on', async ({
-  newAccount,
-  openApp,
+  atStart: { page: first },
 }) => {
-  const runner = await newAccount();
-  const event = await publishCourse(runner);
-  await register(runner, event);
-  const path = `/event/${event.id}/start`;
-  const first = await openApp({ as: runner, path });
+  const path = first.url();
   await startRace(first);
   await punchAt(first, CONTROLS[0], 1);
 
