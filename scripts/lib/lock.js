@@ -22,14 +22,17 @@ export async function doOnce(name, isDone, work) {
   if (isDone()) return;
   const file = fromRoot('.cache', `${name}.lock`);
   mkdirSync(fromRoot('.cache'), { recursive: true });
-  for (;;) {
+  for (let waits = 0; ;) {
     try {
       writeFileSync(file, String(process.pid), { flag: 'wx' });
       break;
     } catch (error) {
       if (/** @type {NodeJS.ErrnoException} */ (error).code !== 'EEXIST') throw error;
       if (isAbandoned(file)) rmSync(file, { force: true });
-      else await sleep(250);
+      else {
+        if (waits++ === 0) console.error(`Waiting for the command that holds ${file}…`);
+        await sleep(250);
+      }
     }
   }
   try {
