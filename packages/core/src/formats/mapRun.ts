@@ -35,11 +35,11 @@ function withScores(outline: Outline, letter: string, timeLimitMin: number): Out
 export function applyMapRunCodes(outline: Outline, fileName: string): Outline {
   if (outline.settings.type) return outline;
   const names = `${fileName} ${outline.name}`;
+  const [scatterCode, count] = SCATTER_CODE.exec(names) ?? [];
+  if (!scatterCode) return outline;
   const [, letter, minutes] = SCORE_CODE.exec(names) ?? [];
   if (letter) return withScores(outline, letter.toUpperCase(), Number(minutes));
 
-  const [scatterCode, count] = SCATTER_CODE.exec(names) ?? [];
-  if (!scatterCode) return outline;
   const requiredCount = Number(count);
   return {
     ...outline,
