@@ -27,7 +27,7 @@ function unescapeHref(href: string): string {
   }
 }
 
-export function openKmz(bytes: Uint8Array): Kmz {
+export function openKmz(bytes: Uint8Array, mostKmlBytes: number): Kmz {
   const entries = listZip(bytes);
   const unpackedBytes = entries.reduce((sum, { size }) => sum + size, 0);
   refuseIfOver(unpackedBytes, LIMITS.mapUnpackedBytes, 'Unpacked, the KMZ');
@@ -41,7 +41,7 @@ export function openKmz(bytes: Uint8Array): Kmz {
   if (!mainPath) refuseFile('This archive holds no KML, so it is not a KMZ. Unpack it first.');
 
   const main = byPath.get(mainPath)!;
-  refuseIfOver(main.size, LIMITS.courseFileBytes, 'The KML inside the KMZ');
+  refuseIfOver(main.size, mostKmlBytes, 'The KML inside the KMZ');
   const beside = (href: string) => byPath.get(pathKey(`${mainPath}/../${href}`));
   return {
     kml: parseXml(unpackEntry(main)) ?? refuseFile('The KML inside is not XML. Export it again.'),

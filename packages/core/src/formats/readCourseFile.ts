@@ -30,7 +30,7 @@ const READERS = new Map<string, (root: XmlElement, addNote: AddNote) => Outline[
 function readOutlines(bytes: Uint8Array, addNote: AddNote): Outline[] {
   refuseIfOver(bytes.length, LIMITS.courseFileBytes, 'The course file');
   if (bytes.length === 0) refuseFile(`The file is empty. ${EXPORT_ADVICE}`);
-  const root = isZip(bytes) ? openKmz(bytes).kml : parseXml(bytes);
+  const root = isZip(bytes) ? openKmz(bytes, LIMITS.courseFileBytes).kml : parseXml(bytes);
   if (!root) refuseFile(`This is not an XML or KMZ file. ${EXPORT_ADVICE}`);
   const read = READERS.get(root.name);
   if (!read) refuseFile(`This XML holds ${quote(root.name)}, not courses. ${EXPORT_ADVICE}`);

@@ -15,6 +15,8 @@ export interface MapOverlay {
 }
 
 const MOST_OVERLAYS = 1000;
+/** Ample for that many overlays, and quick enough to parse while a request waits. */
+const MOST_KML_BYTES = 2 ** 20;
 /** Web Mercator ends here. */
 const HIGHEST_LATITUDE = 85;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -85,7 +87,7 @@ function toOverlay(overlay: XmlElement, kmz: Kmz, nearLon: number): MapOverlay {
 export function readMapFile(bytes: Uint8Array): MapOverlay[] {
   refuseIfOver(bytes.length, LIMITS.mapFileBytes, 'The map file');
   if (!isZip(bytes)) refuseFile(`This is not a KMZ file. ${KMZ_ADVICE}`);
-  const kmz = openKmz(bytes);
+  const kmz = openKmz(bytes, MOST_KML_BYTES);
   // Condes packs each course over the map as an SVG overlay.
   const overlays = descendantsOf(kmz.kml, 'groundoverlay').filter(
     (overlay) => !/\.svg$/i.test(textOf(overlay, 'icon', 'href')),

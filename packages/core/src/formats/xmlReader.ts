@@ -11,6 +11,8 @@ export interface XmlElement {
 }
 
 const DEEPEST_NESTING = 64;
+/** More than a real file of the largest size has. It caps the memory that the tree takes. */
+const MOST_ELEMENTS = 400_000;
 
 // A declaration that can be read as ASCII is not in UTF-16, whatever it says.
 const DECLARED_ENCODING = /^\s*<\?xml[^>]*encoding\s*=\s*["'](?!utf-?16)([^"']+)/i;
@@ -43,7 +45,9 @@ export function parseXml(bytes: Uint8Array): XmlElement | null {
   const addText = (text: string): void => void (open[open.length - 1]!.text += text);
   parser.on('text', addText);
   parser.on('cdata', addText);
+  let elementCount = 0;
   parser.on('opentag', (tag) => {
+    if (++elementCount > MOST_ELEMENTS) refuseFile('The XML has too many elements. Export less.');
     if (open.length > DEEPEST_NESTING) parser.fail('elements are nested too deeply.');
     const element = emptyElement(localName(tag.name));
     for (const [name, value] of Object.entries(tag.attributes)) {

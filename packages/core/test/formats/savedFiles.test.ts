@@ -81,6 +81,7 @@ describe('a bad file', () => {
     ['its end missing', () => clean.slice(0, -40), /cut short at line \d+/],
     ['an unknown encoding', () => declaring('EBCDIC'), /“EBCDIC”.*UTF-8/],
     ['entities', () => clean.replace('?>', '?><!DOCTYPE a [<!ENTITY b "c">]>'), /never expanded/],
+    ['endless elements', () => `<kml>${'<a/>'.repeat(400_000)}</kml>`, /too many elements/],
     ['endless nesting', () => '<kml>'.repeat(100_000), /nested too deeply/],
     ['over 10 MB', () => new Uint8Array(LIMITS.courseFileBytes + 1), /limit of 10 MB/],
     ['a zip of other files', () => zipSync({ 'a.xml': bytesOf(clean) }), /holds no KML/],
