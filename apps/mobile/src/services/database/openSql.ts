@@ -1,0 +1,6 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import type { Sql } from './database';
+
+export function openSql(): Promise<Sql> {
+  return openDatabaseAsync('races.db');
+}
