@@ -86,7 +86,10 @@ test('acceptance 7: four controls in 62 min 10 s of a 60-minute rogaining score 
   const owner = await newPerson({ plan: 'premium', path: '/course' });
   const { page } = owner;
   await race(owner, await setAndPublish(owner, ROGAINING), [2, 1, 4, 5]);
-  const [minutes, seconds] = (await page.getByRole('timer').innerText()).match(/\d+/g)!.map(Number);
+  // The timer shows skipped time only from its next tick.
+  const timer = page.getByRole('timer');
+  await expect(timer).not.toHaveText(await timer.innerText(), { useInnerText: true });
+  const [minutes, seconds] = (await timer.innerText()).match(/\d+/g)!.map(Number);
   await skipTime(page, (62 * 60 + 10 - (minutes! * 60 + seconds!)) * 1000);
   await tapFinish(page);
 

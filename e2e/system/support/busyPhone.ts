@@ -45,7 +45,6 @@ export async function startBusyPhone(url: string, event: RaceEvent): Promise<Bus
     },
   };
   let second = 0;
-  let alarm: NodeJS.Timeout | undefined;
   const nowMs = () => second * 1000;
   const { recorder, localRuns } = createRaceEngine({
     openSql: async () => openNodeSql(),
@@ -56,8 +55,8 @@ export async function startBusyPhone(url: string, event: RaceEvent): Promise<Bus
     currentUserId: () => account.id,
     apiOf: () => api,
     setAlarm(callback, delayMs) {
-      clearTimeout(alarm);
-      alarm = setTimeout(callback, delayMs / BACKOFF_SPEED_UP).unref();
+      const timer = setTimeout(callback, delayMs / BACKOFF_SPEED_UP).unref();
+      return () => clearTimeout(timer);
     },
   });
   const nextFix = () => {

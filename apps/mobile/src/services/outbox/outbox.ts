@@ -12,6 +12,8 @@ export interface OutboxParts {
   apiOf(userId: string): Api;
   nowMs(): number;
   random(): number;
+  /** Calls back after a delay, though in the background it may not. Returns its undoing. */
+  setAlarm(callback: () => void, delayMs: number): () => void;
   onProgress(): Promise<void>;
 }
 
@@ -41,7 +43,7 @@ export function createOutbox(parts: OutboxParts): Outbox {
   let backoff = { from: 0, ms: 0 };
   let round: { done: Promise<void>; lastProgressAt: number } | null = null;
   let wokenMidRound = false;
-  let alarm: ReturnType<typeof setTimeout> | undefined;
+  let cancelAlarm = (): void => {};
 
   // Distance rather than order, so that a clock set back cannot stretch a wait.
   const since = (instant: number): number => Math.abs(nowMs() - instant);
@@ -79,7 +81,7 @@ export function createOutbox(parts: OutboxParts): Outbox {
     const ceilingMs = Math.min(FIRST_BACKOFF_MS * 2 ** failures++, LONGEST_BACKOFF_MS);
     // Jitter keeps a whole event from coming back at the same instant.
     backoff = { from: nowMs(), ms: ceilingMs * (0.5 + parts.random() / 2) };
-    alarm = setTimeout(() => void retryNow(), backoff.ms);
+    cancelAlarm = parts.setAlarm(() => void retryNow(), backoff.ms);
   }
 
   async function runRound(isCurrent: () => boolean): Promise<void> {
@@ -101,7 +103,7 @@ export function createOutbox(parts: OutboxParts): Outbox {
     if (round && since(round.lastProgressAt) < STUCK_AFTER_MS) return round.done;
     if (!mayHaveWork || since(backoff.from) < backoff.ms) return Promise.resolve();
 
-    clearTimeout(alarm);
+    cancelAlarm();
     // A stuck round is left behind. Should its request get through, the repeat does no harm.
     const begun = { done: Promise.resolve(), lastProgressAt: nowMs() };
     round = begun;

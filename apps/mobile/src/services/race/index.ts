@@ -22,4 +22,8 @@ export const { recorder, outbox, localRuns } = createRaceEngine({
     return user && !expired ? user.id : null;
   },
   apiOf: (userId) => createAccountApi(connect, session, () => userId),
+  setAlarm(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
 });
