@@ -3,14 +3,18 @@ import { fixAt, squareRun } from '@orienteering/core/testing';
 import { expect, test } from 'vitest';
 import { followTrail } from '../../src/screens/race/trail';
 
-test('a fix that lands 1 km off is never drawn, and every other is', () => {
+test.each([
+  ['mid-race', 60, squareRun()],
+  ['at the start', 0, squareRun()],
+  ['after a gap', 150, squareRun().filter(({ atMs }) => atMs < 20_000 || atMs >= 150_000)],
+])('a fix that lands 1 km off %s is never drawn, and every other is', (_, strayS, run) => {
   const fixes: Fix[] = [];
   const trail = followTrail(fixes);
-  for (const fix of squareRun()) {
-    fixes.push(fix.atMs === 60_000 ? fixAt(60, 1200, 40) : fix);
+  for (const fix of run) {
+    fixes.push(fix.atMs === strayS * 1000 ? fixAt(strayS, 1200, 40) : fix);
     trail();
   }
-  expect(trail()).toEqual(squareRun().filter(({ atMs }) => atMs !== 60_000));
+  expect(trail()).toEqual(run.filter(({ atMs }) => atMs !== strayS * 1000));
 });
 
 test('a fix in hour 24 reads no more of the track than one in minute 5', () => {

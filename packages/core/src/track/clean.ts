@@ -3,7 +3,8 @@ import { isLeap } from '../race/fix.ts';
 import type { Fix } from '../race/types.ts';
 
 const LONGEST_STRAY = 10;
-const GAP_MS = 10_000;
+/** After so long without a fix, the one before no longer vouches for the next. */
+export const TRACK_GAP_MS = 10_000;
 
 const leaps = (from: Fix | undefined, to: Fix | undefined): boolean =>
   !!from && !!to && isLeap(from, to, distanceM(from, to));
@@ -12,7 +13,8 @@ function splitAtLeapsAndGaps(fixes: readonly Fix[]): Fix[][] {
   const stretches: Fix[][] = [];
   fixes.forEach((fix, index) => {
     const previous = fixes[index - 1];
-    if (!previous || fix.atMs - previous.atMs > GAP_MS || leaps(previous, fix)) stretches.push([]);
+    if (!previous || fix.atMs - previous.atMs > TRACK_GAP_MS || leaps(previous, fix))
+      stretches.push([]);
     stretches.at(-1)!.push(fix);
   });
   return stretches;
@@ -22,7 +24,7 @@ function isStray(before: Fix | undefined, stretch: Fix[], after: Fix[] = []): bo
   if (stretch.length > LONGEST_STRAY) return false;
   if (leaps(before, stretch[0])) return !leaps(before, after[0]);
   // With only a gap behind it, it is outvoted by a longer stretch that disagrees.
-  const vouchedFor = before && stretch[0]!.atMs - before.atMs <= GAP_MS;
+  const vouchedFor = before && stretch[0]!.atMs - before.atMs <= TRACK_GAP_MS;
   return !vouchedFor && after.length > stretch.length && leaps(stretch.at(-1), after[0]);
 }
 

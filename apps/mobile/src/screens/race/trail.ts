@@ -1,4 +1,4 @@
-import { cleanTrack, type Fix } from '@orienteering/core';
+import { cleanTrack, TRACK_GAP_MS, type Fix } from '@orienteering/core';
 
 /** Enough for the cleaning to tell a brief excursion from a real move. */
 const LOOK_BACK = 30;
@@ -12,7 +12,11 @@ export function followTrail(fixes: readonly Fix[]): () => readonly Fix[] {
   let seen = 0;
   return () => {
     const drawnUntilMs = trail.at(-1)?.atMs ?? -1;
-    for (const fix of cleanTrack(fixes.slice(Math.max(0, seen - LOOK_BACK)))) {
+    const cleaned = cleanTrack(fixes.slice(Math.max(0, seen - LOOK_BACK)));
+    // The first fix, or one after a gap, may yet prove a stray, and nothing drawn is taken back.
+    const [before, newest] = [cleaned.at(-2), cleaned.at(-1)];
+    if (!before || newest!.atMs - before.atMs > TRACK_GAP_MS) cleaned.pop();
+    for (const fix of cleaned) {
       if (fix.atMs > drawnUntilMs) trail.push(fix);
     }
     seen = fixes.length;
