@@ -5,6 +5,7 @@ import { DESK_WIDTH } from './scales';
 export * from './mapColors';
 export * from './palette';
 export * from './scales';
+export * from './textSize';
 
 export function useScheme(): keyof typeof PALETTES {
   return useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { textStyles, useColors } from '../../theme';
+import { scalingText, textStyles, useColors } from '../../theme';
 
 export type Ink = 'text' | 'muted' | 'brand' | 'info' | 'warning' | 'danger' | 'onFill';
 
@@ -12,29 +12,36 @@ interface AppTextProps extends TextProps {
   tabular?: boolean;
 }
 
+/** As on a phone's own screens, text that is large already grows less. */
+const MOST_SCALE = {
+  caption: 2,
+  body: 2,
+  label: 2,
+  heading: 1.8,
+  title: 1.5,
+  figure: 1.2,
+  hero: 1.2,
+};
+
 export function AppText({
   variant = 'body',
   ink = 'text',
   centred,
   tabular,
   style,
+  maxFontSizeMultiplier,
   ...props
 }: AppTextProps): ReactElement {
   const colors = useColors();
   const isFigure = variant === 'figure' || variant === 'hero';
-  return (
-    <Text
-      maxFontSizeMultiplier={isFigure ? 1.2 : 2}
-      style={[
-        styles[variant],
-        { color: colors[ink] },
-        centred && styles.centred,
-        (tabular || isFigure) && styles.tabular,
-        style,
-      ]}
-      {...props}
-    />
-  );
+  const look = [
+    styles[variant],
+    { color: colors[ink] },
+    centred && styles.centred,
+    (tabular || isFigure) && styles.tabular,
+    style,
+  ];
+  return <Text {...scalingText(look, maxFontSizeMultiplier ?? MOST_SCALE[variant])} {...props} />;
 }
 
 const styles = StyleSheet.create({

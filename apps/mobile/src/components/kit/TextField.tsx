@@ -1,7 +1,15 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { CONTROL_HEIGHT, font, radius, space, themedStyles, useColors } from '../../theme';
+import {
+  CONTROL_HEIGHT,
+  font,
+  radius,
+  scalingText,
+  space,
+  themedStyles,
+  useColors,
+} from '../../theme';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -45,7 +53,6 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.muted}
         secureTextEntry={secureTextEntry && !revealed}
-        maxFontSizeMultiplier={2}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);
@@ -54,7 +61,7 @@ export function TextField({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={styles.input}
+        {...scalingText(styles.input, 1.8)}
         {...props}
       />
       {secureTextEntry && (

@@ -1,0 +1,2 @@
+/** A phone enlarges text itself, so there is nothing to add. */
+export const BROWSER_TEXT_SCALE: number = 1;
