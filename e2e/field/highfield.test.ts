@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { openAround, publish } from '@orienteering/core/testing';
 import { expect, it, onTestFinished } from 'vitest';
 import { Phone } from '../../apps/mobile/test/support/phone.ts';
 import { startServer } from '../../apps/server/test/support/server.ts';
 import { apiAt, enter } from '../support/clients.ts';
-import { publishOn } from '../support/publishOn.ts';
 
 const { course, inputs, officialSplitsS } = JSON.parse(
   readFileSync(join(process.env.FIELD_DIR!, 'race-cases/real-highfield.json'), 'utf8'),
@@ -13,7 +13,8 @@ const { course, inputs, officialSplitsS } = JSON.parse(
 async function raceHighfield(punchRadiusM: number) {
   const server = await startServer();
   const url = await server.listen();
-  const event = await publishOn(server, { ...course, punchRadiusM });
+  const owner = await server.addUser({ premium: true });
+  const event = await publish(owner, openAround(server.clock.now), { ...course, punchRadiusM });
   const runner = await server.addUser();
   const id = await enter(runner, event);
   const apiOf = () => apiAt(url, runner.token);
@@ -28,7 +29,7 @@ async function raceHighfield(punchRadiusM: number) {
   await phone.engine.outbox.wake();
   const result = async () =>
     (await runner.api.getResults({ params: { id: event.id } })).results[0]!;
-  return { id, owner: event.owner.api, result };
+  return { id, owner: owner.api, result };
 }
 
 it('shows the real Highfield race as finished in 2,245 s with 17 of 17 controls', async () => {

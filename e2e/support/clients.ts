@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS, type Api, type Fix, type RaceEvent } from '@orienteering/core';
-import { squareDraft } from '@orienteering/core/testing';
+import { LIMITS, type Api, type Fix } from '@orienteering/core';
 import { createHttpApi } from '../../apps/mobile/src/services/api/httpApi.ts';
 
 export interface Account {
@@ -19,13 +18,6 @@ export async function signUp(baseUrl: string, displayName = 'Test runner'): Prom
   const body = { email, displayName, password: 'a long password' };
   const { token, user } = await apiAt(baseUrl).signUp({ body });
   return { id: user.id, email, token, api: apiAt(baseUrl, token) };
-}
-
-/** Open from a day ago until tomorrow. */
-export async function publishSquare({ api }: Account): Promise<RaceEvent> {
-  const { id: courseId } = await api.createCourse({ body: squareDraft() });
-  const window = { opensAt: Date.now() - 86_400_000, closesAt: Date.now() + 86_400_000 };
-  return api.publishEvent({ body: { courseId, name: 'Club night', ...window } });
 }
 
 /** Gives the run's id. */

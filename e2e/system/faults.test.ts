@@ -5,11 +5,11 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { LIMITS } from '@orienteering/core';
-import { squareRun } from '@orienteering/core/testing';
+import { openAround, publish, squareRun } from '@orienteering/core/testing';
 import { expect, onTestFinished, test } from 'vitest';
 import { sqliteFileIn } from '../../apps/server/src/db/open.ts';
 import { connectLive, eventually } from '../../apps/server/test/support/liveClient.ts';
-import { apiAt, enter, publishSquare, signUp, uploadRun } from '../support/clients.ts';
+import { apiAt, enter, signUp, uploadRun } from '../support/clients.ts';
 import { createCluster } from '../support/postgres.ts';
 import { startBusyPhone, type BusyPhone } from './support/busyPhone.ts';
 import { createInstallation, type Installation } from './support/installation.ts';
@@ -19,7 +19,7 @@ const KILLS = 30;
 const LONG = { timeout: 300_000 };
 
 async function startRace(url: string) {
-  const event = await publishSquare(await signUp(url));
+  const event = await publish(await signUp(url), openAround(Date.now()));
   const phones = await Promise.all(
     Array.from({ length: PHONES }, () => startBusyPhone(url, event)),
   );
@@ -123,7 +123,7 @@ test('SIGTERM lets an upload under way finish, closes live sockets and exits cle
   const installation = await createInstallation();
   const server = await installation.launch();
   const runner = await signUp(server.url);
-  const id = await enter(runner, await publishSquare(runner));
+  const id = await enter(runner, await publish(runner, openAround(Date.now())));
   await runner.api.startRun({
     params: { id },
     body: { recordingId: 'phone', startedAt: Date.now() },

@@ -1,12 +1,11 @@
 import { ApiError, COURSE_TYPES, judgeRun, UnreachableError } from '@orienteering/core';
 import type { Api, EndTap, Fix, RunnerAction } from '@orienteering/core';
-import { qrTextOf, squareRun } from '@orienteering/core/testing';
+import { openAround, publish, qrTextOf, squareRun } from '@orienteering/core/testing';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { Phone } from '../../apps/mobile/test/support/phone.ts';
 import { startServer, type TestServer } from '../../apps/server/test/support/server.ts';
 import { enter } from '../support/clients.ts';
-import { publishOn } from '../support/publishOn.ts';
 
 const RACES = Number(process.env.FAULTY_RACES ?? 60);
 
@@ -34,12 +33,14 @@ const story = fc.record({
 type Story = typeof story extends fc.Arbitrary<infer Value> ? Value : never;
 
 async function raceThrough(server: TestServer, plan: Story) {
-  const event = await publishOn(server, {
+  const owner = await server.addUser({ premium: true });
+  const event = await publish(owner, openAround(server.clock.now), {
     type: plan.type,
     punchMethod: 'both',
     ...(plan.type === 'rogaining' && { timeLimitMin: 2, penaltyPerMin: 3 }),
     ...(plan.type === 'scatter' && { requiredCount: 2 }),
   });
+  const ownersCourse = await owner.api.getCourse({ params: { id: event.courseId } });
   const runner = await server.addUser();
   const params = { id: await enter(runner, event) };
 
@@ -74,7 +75,7 @@ async function raceThrough(server: TestServer, plan: Story) {
   let writes = 0;
   phone.beforeWrite = () => void (plan.killsAtWrite.includes(++writes) && kill());
 
-  const text = qrTextOf(event.ownersCourse, plan.scan.seq);
+  const text = qrTextOf(ownersCourse, plan.scan.seq);
   const scan: RunnerAction = { kind: 'scan', text, atMs: plan.scan.atS * 1000 + 300 };
   const end: EndTap = { kind: plan.tap.kind, atMs: plan.tap.atS * 1000 + 600 };
   const fixes = squareRun();

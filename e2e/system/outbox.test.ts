@@ -1,5 +1,5 @@
 import { ApiError, type Api } from '@orienteering/core';
-import { squareRun } from '@orienteering/core/testing';
+import { openAround, publish, squareRun } from '@orienteering/core/testing';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createAccountApi } from '../../apps/mobile/src/services/api/accountApi.ts';
 import { createHttpApi } from '../../apps/mobile/src/services/api/httpApi.ts';
@@ -7,7 +7,6 @@ import { createSession } from '../../apps/mobile/src/services/session/createSess
 import { Phone } from '../../apps/mobile/test/support/phone.ts';
 import { fetchFrom, startServer } from '../../apps/server/test/support/server.ts';
 import { enter } from '../support/clients.ts';
-import { publishOn } from '../support/publishOn.ts';
 
 const refusal = ({ status, code, message }: ApiError) =>
   Response.json({ error: { code, message } }, { status });
@@ -15,7 +14,7 @@ const refusal = ({ status, code, message }: ApiError) =>
 /** A runner who has just finished the square with no network. */
 async function finishedOffline() {
   const server = await startServer();
-  const event = await publishOn(server);
+  const event = await publish(await server.addUser(), openAround(server.clock.now));
   const runner = await server.addUser();
   const id = await enter(runner, event);
 

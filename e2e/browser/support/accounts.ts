@@ -1,7 +1,7 @@
 import type { Api, CourseDraft, EventSettings, RaceEvent, Session } from '@orienteering/core';
 import { localReceipt, type Plan } from '@orienteering/core';
 import { randomUUID } from 'node:crypto';
-import { squareDraft } from '@orienteering/core/testing';
+import { openFor, publish } from '@orienteering/core/testing';
 import { apiAt } from '../../support/clients.ts';
 
 export { enter as register } from '../../support/clients.ts';
@@ -36,13 +36,11 @@ export async function createAccount(
   return { token, api, user: await api.getMe() };
 }
 
-/** Publishes the 200 m square of core's test support, open from now for an hour. */
-export async function publishCourse(
-  { api }: Pick<Account, 'api'>,
-  course: Partial<CourseDraft> = {},
-  event: Partial<EventSettings> = {},
+/** Publishes the 200 m square of core's test support, open for an hour since a minute ago. */
+export function publishCourse(
+  owner: Pick<Account, 'api'>,
+  course?: Partial<CourseDraft>,
+  event?: Partial<EventSettings>,
 ): Promise<RaceEvent> {
-  const { id: courseId } = await api.createCourse({ body: squareDraft(course) });
-  const window = { opensAt: Date.now() - 60_000, closesAt: Date.now() + 3_600_000 };
-  return api.publishEvent({ body: { courseId, name: 'Club night', ...window, ...event } });
+  return publish(owner, { ...openFor(1, Date.now() - 60_000), ...event }, course);
 }

@@ -13,26 +13,11 @@ export const ROLES = [
   'owner',
 ] as const;
 
-type Statuses = readonly [number, number, number, number, number, number, number];
+/** One for each role. */
+type Statuses = readonly number[];
 
-const everyone = (status: number): Statuses => [
-  status,
-  status,
-  status,
-  status,
-  status,
-  status,
-  status,
-];
-const signedIn = (status: number): Statuses => [
-  401,
-  status,
-  status,
-  status,
-  status,
-  status,
-  status,
-];
+const everyone = (status: number): Statuses => ROLES.map(() => status);
+const signedIn = (status: number): Statuses => everyone(status).with(0, 401);
 const MEMBERS: Statuses = [401, 404, 404, 200, 200, 200, 200];
 const ORGANISER: Statuses = [401, 404, 404, 403, 403, 403, 200];
 const OWNER: Statuses = [401, 404, 404, 404, 404, 404, 200];

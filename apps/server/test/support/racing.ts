@@ -1,6 +1,8 @@
 import { isApiError, LIMITS } from '@orienteering/core';
-import type { Api, CourseDraft, EventSettings, Fix, RaceEvent, RunEnd } from '@orienteering/core';
-import { squareDraft, squareRun } from '@orienteering/core/testing';
+import type { Api, Fix, RaceEvent, RunEnd } from '@orienteering/core';
+import { squareRun } from '@orienteering/core/testing';
+
+export { openFor, publish } from '@orienteering/core/testing';
 
 export interface Person {
   id: string;
@@ -13,25 +15,6 @@ export function outcome(call: Promise<unknown>): Promise<string> {
     () => 'ok',
     (error) => (isApiError(error) ? error.code : Promise.reject(error)),
   );
-}
-
-export function openFor(hours: number, now: number): EventSettings {
-  return {
-    name: 'Club night',
-    opensAt: now,
-    closesAt: now + hours * 3_600_000,
-    liveEnabled: false,
-  };
-}
-
-/** A new square course, as an event. */
-export async function publish(
-  { api }: Person,
-  settings: EventSettings,
-  course?: Partial<CourseDraft>,
-): Promise<RaceEvent> {
-  const { id } = await api.createCourse({ body: squareDraft(course) });
-  return api.publishEvent({ body: { ...settings, courseId: id } });
 }
 
 export function follow({ api }: Person, { id, code }: RaceEvent): Promise<RaceEvent> {
