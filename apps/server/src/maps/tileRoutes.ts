@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { callerOf } from '../http/authenticate.ts';
 import type { Area } from '../http/mount.ts';
 import { requireMapAccess } from './access.ts';
-import { openBaseLayer } from './base/baseLayer.ts';
+import { openBaseLayer, readBaseTile } from './base/baseLayer.ts';
 import { imageTypeOf } from './imageType.ts';
 
 const index = z.coerce.number().int().min(0);
@@ -44,10 +44,9 @@ export const serveTiles: Area = async (app, { db, settings }) => {
     {
       schema: { summary: 'A tile of the base layer, or 204 where it is blank', params: tileParams },
     },
-    async ({ params }, reply) => {
+    async ({ params, log }, reply) => {
       if (!baseLayer) throw new ApiError('not_configured', 'This server has no base layer.');
-      const isTooDeep = params.z > baseLayer.range.maxZoom;
-      return sendTile(reply, isTooDeep ? undefined : await baseLayer.read(params));
+      return sendTile(reply, await readBaseTile(baseLayer, params, log));
     },
   );
 };

@@ -34,10 +34,14 @@ function writeArchive(tileType: TileType): string {
 }
 
 async function serveWith(env: Record<string, string>) {
-  const server = await startServer({ env });
+  const warnings: string[] = [];
+  const server = await startServer({
+    env: { ...env, LOG_LEVEL: 'warn' },
+    logStream: { write: (line) => void warnings.push(JSON.parse(line).msg) },
+  });
   const { api, headers } = await server.addUser();
   const tile = (address: string) => server.app.inject({ url: `/base-tiles/${address}`, headers });
-  return { tile, baseLayer: (await api.getServerInfo()).baseLayer };
+  return { tile, warnings, baseLayer: (await api.getServerInfo()).baseLayer };
 }
 
 describe('the base layer', () => {
@@ -66,11 +70,12 @@ describe('the base layer', () => {
     expect((await tile('1/2/0')).statusCode).toBe(400);
   });
 
-  test('comes from a tile URL, and a provider’s error never passes as a tile', async () => {
+  test('comes from a tile URL, and a provider’s error is logged and never passes as a tile', async () => {
     const replies: Record<string, [number, Buffer | string]> = {
       '/2/0/1.png?key=secret': [200, png],
       '/2/1/1.png?key=secret': [200, '<html>Over quota</html>'],
       '/2/2/1.png?key=secret': [403, png],
+      '/2/0/2.png?key=secret': [302, ''],
     };
     const provider = createServer(({ url }, response) => {
       const [status, body] = replies[url!] ?? [404, 'Not found'];
@@ -80,7 +85,7 @@ describe('the base layer', () => {
     onTestFinished(() => void provider.close());
     const { port } = provider.address() as AddressInfo;
     const BASE_TILES = `http://127.0.0.1:${port}/{z}/{x}/{y}.png?key=secret`;
-    const { tile, baseLayer } = await serveWith({
+    const { tile, baseLayer, warnings } = await serveWith({
       BASE_TILES,
       BASE_ATTRIBUTION,
       BASE_MAX_ZOOM: '12',
@@ -89,11 +94,16 @@ describe('the base layer', () => {
     expect(baseLayer).toMatchObject({ minZoom: 0, maxZoom: 12 });
     expect((await tile('2/0/1')).rawPayload).toEqual(png);
     expect((await tile('2/3/1')).statusCode).toBe(204);
-    for (const address of ['2/1/1', '2/2/1']) {
+    for (const address of ['2/1/1', '2/2/1', '2/0/2']) {
       const { statusCode, body } = await tile(address);
       expect(statusCode).toBe(502);
       expect(body).not.toContain('secret');
     }
+    expect(warnings.slice(-3)).toEqual([
+      'BASE_TILES: The tile is not a PNG, JPEG or WebP.',
+      'BASE_TILES: The provider answered 403.',
+      'BASE_TILES: The request failed: unexpected redirect.',
+    ]);
   });
 
   test('is refused at start when it cannot work', async () => {

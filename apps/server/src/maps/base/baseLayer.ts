@@ -1,6 +1,10 @@
 import type { ServerInfo } from '@orienteering/core';
+import type { FastifyBaseLogger } from 'fastify';
+import { serviceFailed } from '../../http/outbound.ts';
 import type { Settings } from '../../settings.ts';
+import { imageTypeOf } from '../imageType.ts';
 import { isTileUrl } from '../settings.ts';
+import type { TileAddress } from '../tiling/mercator.ts';
 import { pmtilesSource } from './pmtilesSource.ts';
 import type { TileSource } from './source.ts';
 import { urlSource } from './urlSource.ts';
@@ -16,4 +20,21 @@ export async function openBaseLayer({ maps, publicUrl }: Settings): Promise<Tile
 export async function describeBaseLayer(settings: Settings): Promise<ServerInfo['baseLayer']> {
   const source = await openBaseLayer(settings);
   return source && { ...source.range, attribution: settings.maps!.BASE_ATTRIBUTION };
+}
+
+/** Only the operator can mend a failure, so its cause goes to the log. */
+export async function readBaseTile(
+  source: TileSource,
+  tile: TileAddress,
+  log: FastifyBaseLogger,
+): Promise<Buffer | undefined> {
+  if (tile.z > source.range.maxZoom) return undefined;
+  try {
+    const image = await source.read(tile);
+    if (image && !imageTypeOf(image)) throw new Error('The tile is not a PNG, JPEG or WebP.');
+    return image;
+  } catch (error) {
+    log.warn(`BASE_TILES: ${(error as Error).message}`);
+    throw serviceFailed('The base map');
+  }
 }

@@ -1,5 +1,4 @@
-import { OUTBOUND_TIMEOUT_MS, serviceFailed } from '../../http/outbound.ts';
-import { imageTypeOf } from '../imageType.ts';
+import { OUTBOUND_TIMEOUT_MS } from '../../http/outbound.ts';
 import type { TileSource } from './source.ts';
 
 const WHOLE_WORLD = { south: -85.05, west: -180, north: 85.05, east: 180 };
@@ -11,18 +10,20 @@ async function download(url: string, publicUrl: string): Promise<Buffer | undefi
     headers: { 'user-agent': `gps-orienteering (+${publicUrl})` },
     redirect: 'error',
     signal: AbortSignal.timeout(OUTBOUND_TIMEOUT_MS),
+  }).catch(({ name, cause }) => {
+    // The error's own message can quote the URL, and with it the key.
+    throw new Error(`The request failed: ${cause?.code ?? cause?.message ?? name}.`);
   });
   const chunks: Uint8Array[] = [];
   let bytes = 0;
   for await (const chunk of response.body ?? []) {
     bytes += chunk.length;
-    if (bytes > LARGEST_TILE_BYTES) throw new Error('Too large for a tile.');
+    if (bytes > LARGEST_TILE_BYTES) throw new Error('The reply is too large for a tile.');
     chunks.push(chunk);
   }
   if (response.status === 204 || response.status === 404) return undefined;
-  const image = Buffer.concat(chunks);
-  if (!response.ok || !imageTypeOf(image)) throw new Error('Not a tile.');
-  return image;
+  if (!response.ok) throw new Error(`The provider answered ${response.status}.`);
+  return Buffer.concat(chunks);
 }
 
 /** Passing tiles through our server keeps the provider's key, and runners' addresses, private. */
@@ -31,9 +32,7 @@ export function urlSource(template: string, maxZoom: number, publicUrl: string):
     range: { bounds: WHOLE_WORLD, minZoom: 0, maxZoom },
     read(tile) {
       const url = template.replace(/\{([zxy])\}/g, (_, part: 'z' | 'x' | 'y') => `${tile[part]}`);
-      return download(url, publicUrl).catch(() => {
-        throw serviceFailed('The base map');
-      });
+      return download(url, publicUrl);
     },
   };
 }
