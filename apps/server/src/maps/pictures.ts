@@ -14,12 +14,12 @@ export interface Picture {
   corners: Corners;
 }
 
+function refuseImage(path: string, fault: string): never {
+  throw new ApiError('bad_file', `“${path.slice(-60)}” ${fault}`);
+}
+
 export function refuseDamagedImage(path: string): never {
-  const name = path.slice(-60);
-  throw new ApiError(
-    'bad_file',
-    `“${name}” is not a whole JPEG, PNG or WebP. Export the map again.`,
-  );
+  refuseImage(path, 'is damaged or cut short. Export the map again.');
 }
 
 /** On the thread pool, so that the server goes on answering. */
@@ -39,7 +39,9 @@ export async function readPictures(kmz: Uint8Array): Promise<Picture[]> {
   for (const { image, corners } of overlays) {
     const file = files.get(image) ?? (await unpack(image));
     files.set(image, file);
-    if (!imageTypeOf(file)) refuseDamagedImage(image.path);
+    if (!imageTypeOf(file)) {
+      refuseImage(image.path, 'is not a JPEG, PNG or WebP. Export the map with one of those.');
+    }
     const { width, height } = await sharp(file, { limitInputPixels: false })
       .metadata()
       .catch(() => refuseDamagedImage(image.path));

@@ -18,7 +18,7 @@ describe('an upload', () => {
       'a TIFF',
       async () => kmzWith(await plainImage('red').tiff().toBuffer()),
       'bad_file',
-      /JPEG, PNG/,
+      /not a JPEG, PNG or WebP. Export the map with one/,
     ],
     ['an SVG named as a PNG', () => kmzWith(strToU8('<svg/>')), 'bad_file', /JPEG, PNG/],
     [
@@ -71,7 +71,7 @@ describe('an upload', () => {
     const image = await plainImage('red', 1000).png().toBuffer();
     expect(await uploadAndTile(owner, kmzWith(image.subarray(0, image.length / 2)))).toMatchObject({
       status: 'failed',
-      failure: expect.stringContaining('“map.png” is not a whole'),
+      failure: expect.stringContaining('“map.png” is damaged or cut short'),
       tiles: null,
     });
   });
