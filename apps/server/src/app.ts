@@ -6,6 +6,7 @@ import { serveAccount } from './account/routes.ts';
 import { serveBilling } from './billing/routes.ts';
 import type { Context } from './context.ts';
 import { serveCourses } from './courses/routes.ts';
+import { serveDemoMap } from './demo/parkMap.ts';
 import { serveDemoQrCodes } from './demo/qrCodes.ts';
 import { serveEvents } from './events/routes.ts';
 import { authenticateRequests } from './http/authenticate.ts';
@@ -37,6 +38,7 @@ const AREAS = [
   serveStrava,
   serveBilling,
   serveDemoQrCodes,
+  serveDemoMap,
   serveWebApp,
   sweepRegularly,
 ];

@@ -69,6 +69,7 @@ export function accessTable({ event, draft }: Scene): Record<string, Row> {
     'POST /courses/:id/archive': { statuses: OWNER, id: event.courseId },
     'POST /courses/:id/restore': { statuses: OWNER, id: event.courseId },
     'GET /demo/courses/:id/qr-codes': { statuses: signedIn(501), id: event.courseId },
+    'POST /demo/map': { statuses: signedIn(501) },
 
     'GET /events': { statuses: signedIn(200) },
     'POST /events': {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { latLngShape } from '../fields.ts';
 import { storeSchema } from './billing.ts';
-import { tileRangeSchema } from './maps.ts';
+import { mapSchema, tileRangeSchema } from './maps.ts';
 import { acknowledgementSchema, idParams, type RouteTable } from './route.ts';
 
 /** What this server's operator has turned on. */
@@ -38,5 +38,11 @@ export const metaRoutes = {
     summary: "In demo mode only: a course's QR codes in order, for the simulated runner to scan",
     params: idParams,
     reply: z.object({ codes: z.array(z.string()) }),
+  },
+  addDemoMap: {
+    method: 'POST',
+    path: '/demo/map',
+    summary: "In demo mode only: add the practice park's map to the user's own",
+    reply: mapSchema,
   },
 } as const satisfies RouteTable;
