@@ -2,6 +2,7 @@ import { ApiError, type Store } from '@orienteering/core';
 import { lockUser } from '../account/users.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/tables.ts';
+import { transact } from '../db/transact.ts';
 import { digestOf } from '../random.ts';
 
 /** What a store, or the operator, has said about one period of Premium. */
@@ -83,7 +84,7 @@ export function recordPurchase(
   const { source, subscriptionId, periodId = subscriptionId } = purchase;
   const subscription_id = digestOf(`${source}:${subscriptionId}`);
   const statement = { ends_at: purchase.endsAt, stated_at: purchase.statedAt };
-  return db.transaction().execute(async (tx) => {
+  return transact(db, async (tx) => {
     const ownerId = await bind(tx, subscription_id, purchase.buyerId, claimantId);
     await tx
       .insertInto('paid_periods')

@@ -5,7 +5,7 @@ import { loadUser } from '../account/users.ts';
 import { countAttempt } from '../auth/attempts.ts';
 import type { Context } from '../context.ts';
 import { mount, type Area } from '../http/mount.ts';
-import { takeAppleTransaction, transactionInNotification } from './apple.ts';
+import { openAppleNotification, takeAppleNews, takeAppleTransaction } from './apple.ts';
 import { takeGoogleToken, tokenInNotification } from './google.ts';
 import { badReceipt, recordPurchase } from './ledger.ts';
 import { requireStore } from './stores.ts';
@@ -58,8 +58,8 @@ export const serveBilling: Area = (app, context) => {
   });
 
   mount(app, notificationRoutes.apple, async ({ body }) => {
-    const transaction = await transactionInNotification(context, body.signedPayload);
-    if (transaction) await takeAppleTransaction(context, transaction).catch(ignoreBadReceipt);
+    const news = await openAppleNotification(context, body.signedPayload);
+    await takeAppleNews(context, news).catch(ignoreBadReceipt);
     return ACKNOWLEDGED;
   });
 

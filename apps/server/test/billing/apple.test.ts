@@ -142,6 +142,37 @@ test('notifications renew and refund, and an earlier receipt undoes neither', as
   expect(await until()).toBe(renewal.expiresDate);
 });
 
+test('Premium goes on through a billing grace period, until a refund', async () => {
+  const { server, paidUntil, transaction, submit, notify, until } = await appleScene();
+  const graceUntil = paidUntil + 16 * DAY_MS;
+  async function tell(renewal: object, changes = {}, certificates?: Authority[]) {
+    const signedDate = ++server.clock.now;
+    const signedRenewalInfo = await signed({ signedDate, ...renewal }, certificates);
+    await notify({ signedTransactionInfo: await transaction(changes), signedRenewalInfo });
+    return until();
+  }
+  const grace = { gracePeriodExpiresDate: graceUntil };
+  server.clock.now = paidUntil;
+  expect(await tell({ gracePeriodExpiresDate: null })).toBe(paidUntil);
+  expect(await tell(grace, {}, chain({}, { marker: undefined }))).toBe(paidUntil);
+  expect(await tell(grace)).toBe(graceUntil);
+
+  server.clock.now += DAY_MS;
+  expect((await submit(await transaction())).plan).toBe('premium');
+  expect(await tell(grace, { revocationDate: server.clock.now })).toBeNull();
+});
+
+test('one Apple ID that subscribes again from a second account pays for that one', async () => {
+  const { server, paidUntil, transaction, submit, until } = await appleScene();
+  await submit(await transaction());
+  server.clock.now = paidUntil + DAY_MS;
+  const second = await server.addUser();
+  const expiresDate = server.clock.now + 30 * DAY_MS;
+  const again = { transactionId: '1001', appAccountToken: second.id, expiresDate };
+  await submit(await transaction(again), second);
+  expect([await until(), await until(second)]).toEqual([paidUntil, expiresDate]);
+});
+
 test("a forged notification is refused, and Apple's test one is taken", async () => {
   const { transaction, notify, until } = await appleScene();
   const data = { signedTransactionInfo: await transaction() };
