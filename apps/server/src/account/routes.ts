@@ -1,5 +1,10 @@
 import { ACKNOWLEDGED, ApiError, routes, type Session } from '@orienteering/core';
-import { countAttempt, limitFailures, type AttemptLimit } from '../auth/attempts.ts';
+import {
+  countAttempt,
+  limitFailures,
+  QUARTER_HOUR_MS,
+  type AttemptLimit,
+} from '../auth/attempts.ts';
 import { hashPassword, isRightPassword } from '../auth/passwords.ts';
 import type { Context } from '../context.ts';
 import { transact } from '../db/transact.ts';
@@ -7,8 +12,6 @@ import { mount, type Area } from '../http/mount.ts';
 import { reviseRunsOf } from '../runs/store.ts';
 import { deleteAccount } from './deletion.ts';
 import { createUser, loadUser, lockUser, openSession } from './users.ts';
-
-const QUARTER_HOUR_MS = 15 * 60_000;
 
 export const WRONG_PASSWORDS_PER_EMAIL: AttemptLimit = {
   name: 'sign-in',

@@ -2,6 +2,8 @@ import { ApiError } from '@orienteering/core';
 import type { Context } from '../context.ts';
 import { digestOf } from '../random.ts';
 
+export const QUARTER_HOUR_MS = 15 * 60_000;
+
 /** So many tries in a period. They are counted in the database, so all processes share them. */
 export interface AttemptLimit {
   name: string;
@@ -12,9 +14,10 @@ export interface AttemptLimit {
 export class TooManyAttempts extends ApiError {
   readonly retryAfterS: number;
 
-  constructor(waitMs: number) {
+  constructor(waitMs: number, cause = 'Too many tries.') {
     const minutes = Math.max(1, Math.ceil(waitMs / 60_000));
-    super('rate_limited', `Too many tries. Wait ${minutes} min, then try again.`);
+    const wait = minutes > 120 ? `${Math.ceil(minutes / 60)} h` : `${minutes} min`;
+    super('rate_limited', `${cause} Try again in ${wait}.`);
     this.retryAfterS = Math.ceil(waitMs / 1000);
   }
 }

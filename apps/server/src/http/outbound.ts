@@ -5,9 +5,10 @@ export const OUTBOUND_TIMEOUT_MS = 8000;
 
 export interface ServiceReply {
   status: number;
+  headers: Headers;
   text: string;
-  /** Throws `upstream` unless the call succeeded with a body of this shape. */
-  read<Shape extends z.ZodType>(shape: Shape): z.output<Shape>;
+  /** Throws `upstream` unless the call gave a success, or `alsoStatus`, with a body of this shape. */
+  read<Shape extends z.ZodType>(shape: Shape, alsoStatus?: number): z.output<Shape>;
 }
 
 export function serviceFailed(service: string): ApiError {
@@ -28,10 +29,12 @@ export async function callService(
   const text = await response.text().catch(fail);
   return {
     status: response.status,
+    headers: response.headers,
     text,
-    read(shape) {
+    read(shape, alsoStatus) {
+      if (!response.ok && response.status !== alsoStatus) fail();
       try {
-        return response.ok ? shape.parse(JSON.parse(text)) : fail();
+        return shape.parse(JSON.parse(text));
       } catch {
         return fail();
       }

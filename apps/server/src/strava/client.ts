@@ -2,14 +2,14 @@ import { ApiError } from '@orienteering/core';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { callService, serviceFailed, type ServiceReply } from '../http/outbound.ts';
+import { withinAllowance } from './allowance.ts';
 import type { StravaSettings } from './settings.ts';
-
-const QUARTER_HOUR_MS = 15 * 60_000;
-const PAUSE_KEY = 'strava pause';
 
 /** A refusal of the user's grant, as against one of our own client id or secret. */
 const REVOKED = /"field":\s*"(access_token|refresh_token|activity:write_permission)"/;
 const DUPLICATE = /duplicate of (?:activity |<a href=['"][^'"]*\/activities\/)(\d+)/;
+/** It comes with neither an error nor an activity. */
+const DELETED = 'The created activity has been deleted.';
 
 export const tokensSchema = z.object({
   access_token: z.string(),
@@ -21,6 +21,7 @@ export type Tokens = z.infer<typeof tokensSchema>;
 const uploadSchema = z.object({
   id_str: z.string().regex(/^\d+$/),
   error: z.string().nullish(),
+  status: z.string().optional(),
 });
 
 export interface UploadState {
@@ -38,37 +39,10 @@ export function unlinked(): ApiError {
   return new ApiError('strava_unlinked', 'Connect to Strava first.');
 }
 
-function busy(waitMs: number): ApiError {
-  const minutes = Math.ceil(waitMs / 60_000);
-  return new ApiError('rate_limited', `Strava is busy. Try again in ${minutes} min.`);
-}
-
-/**
- * Strava's limits are for the whole server and reset each quarter of an hour. Refused calls count
- * against the daily one, so after a refusal every process waits.
- */
 async function call(context: Context, url: string, request: RequestInit): Promise<ServiceReply> {
-  const { db } = context;
-  const now = context.now();
-  const pause = await db
-    .selectFrom('attempts')
-    .select('resets_at')
-    .where('key', '=', PAUSE_KEY)
-    .where('resets_at', '>', now)
-    .executeTakeFirst();
-  if (pause) throw busy(pause.resets_at - now);
-
-  const reply = await callService('Strava', url, request);
+  const reply = await withinAllowance(context, () => callService('Strava', url, request));
   if ([400, 401].includes(reply.status) && REVOKED.test(reply.text)) throw unlinked();
-  if (reply.status !== 429) return reply;
-
-  const resets_at = now - (now % QUARTER_HOUR_MS) + QUARTER_HOUR_MS;
-  await db
-    .insertInto('attempts')
-    .values({ key: PAUSE_KEY, count: 0, resets_at })
-    .onConflict((conflict) => conflict.column('key').doUpdateSet({ resets_at }))
-    .execute();
-  throw busy(resets_at - now);
+  return reply;
 }
 
 function requestTokens(context: Context, grant: Record<string, string>): Promise<ServiceReply> {
@@ -105,11 +79,12 @@ export async function revokeTokens(context: Context, { refresh_token }: Tokens):
 }
 
 function readUpload(reply: ServiceReply): UploadState {
-  const { id_str, error } = reply.read(uploadSchema);
+  // A file that fails Strava's first checks, as a duplicate may, is described in a 400.
+  const { id_str, error, status } = reply.read(uploadSchema, 400);
   // Read from the text, because `JSON.parse` would round a 64-bit id.
   const [, activityId = null] =
     /"activity_id":\s*(\d+)/.exec(reply.text) ?? DUPLICATE.exec(error ?? '') ?? [];
-  return { uploadId: id_str, activityId, failed: !!error && !activityId };
+  return { uploadId: id_str, activityId, failed: !activityId && (!!error || status === DELETED) };
 }
 
 export async function beginUpload(

@@ -1,6 +1,6 @@
 import { ACKNOWLEDGED, routes } from '@orienteering/core';
 import { loadUser } from '../account/users.ts';
-import { countAttempt } from '../auth/attempts.ts';
+import { countAttempt, QUARTER_HOUR_MS } from '../auth/attempts.ts';
 import { mount, type Area } from '../http/mount.ts';
 import { stravaSettings } from './client.ts';
 import { acceptConsent, beginConsent, serveReturns } from './consent.ts';
@@ -8,7 +8,7 @@ import { createLink, revokeLink } from './links.ts';
 import { advanceUpload } from './upload.ts';
 
 /** All users share Strava's allowance, so none may use it up. */
-const CALLS = { name: 'strava', most: 40, periodMs: 15 * 60_000 };
+const CALLS = { name: 'strava', most: 40, periodMs: QUARTER_HOUR_MS };
 
 export const serveStrava: Area = (app, context) => {
   serveReturns(app);

@@ -60,6 +60,20 @@ test.each([
   expect(await inThreeSteps()).toEqual([null, null, '8319193780']);
 });
 
+test('a duplicate that Strava refuses at once counts too', async () => {
+  const { strava, upload } = await linkedAfterRace();
+  Object.assign(strava, { failsAtOnce: true, uploadError: 'duplicate of activity 8319193780' });
+  expect(await upload()).toBe('8319193780');
+});
+
+test('an activity that was deleted before its id was read can be sent again', async () => {
+  const { strava, inThreeSteps } = await linkedAfterRace();
+  strava.activitiesDeleted = true;
+  expect(await outcome(inThreeSteps())).toBe('upstream');
+  strava.activitiesDeleted = false;
+  expect((await inThreeSteps()).at(-1)).toBe(String(FIRST_ACTIVITY_ID + 1n));
+});
+
 test('a file that Strava fails on, or has forgotten, is sent again', async () => {
   const { strava, upload, inThreeSteps } = await linkedAfterRace();
   strava.uploadError = 'There was an error processing your activity.';
@@ -114,6 +128,7 @@ test('after a rate limit, Strava is left alone until the next quarter of an hour
   const { server, strava, upload, inThreeSteps } = await linkedAfterRace();
   server.clock.now += 4 * MINUTE_MS;
   strava.failWith = 429;
+  strava.headers = { 'x-ratelimit-limit': '200,2000', 'x-ratelimit-usage': '201,1999' };
   await expect(upload()).rejects.toThrow('Strava is busy. Try again in 11 min.');
 
   Object.assign(strava, { failWith: null, calls: [] });
@@ -122,6 +137,21 @@ test('after a rate limit, Strava is left alone until the next quarter of an hour
   expect(strava.calls).toEqual([]);
   server.clock.now += MINUTE_MS;
   expect(await inThreeSteps()).toEqual([null, null, ACTIVITY_ID]);
+});
+
+test.each([
+  { 'x-ratelimit-limit': '200,2000', 'x-ratelimit-usage': '3,2001' },
+  { 'x-readratelimit-limit': '100, 1000', 'x-readratelimit-usage': '3, 1000' },
+])("once the day's allowance is spent, the wait is until midnight UTC: %j", async (headers) => {
+  const { server, strava, upload } = await linkedAfterRace();
+  Object.assign(strava, { failWith: 429, headers });
+  await expect(upload()).rejects.toThrow('Strava is busy. Try again in 14 h.');
+
+  strava.failWith = null;
+  server.clock.now += 14 * HOUR_MS - 1;
+  expect(await outcome(upload())).toBe('rate_limited');
+  server.clock.now += 1;
+  expect(await outcome(upload())).toBe('ok');
 });
 
 test('a Strava that is down or gone loses nothing', async () => {

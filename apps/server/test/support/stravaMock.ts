@@ -27,6 +27,12 @@ export async function startStravaMock(now: () => number = Date.now) {
     failWith: null as number | null,
     /** How the next uploads end, in place of an activity. */
     uploadError: null as string | null,
+    /** The error comes in a 400, in answer to the file itself. */
+    failsAtOnce: false,
+    /** The athlete has deleted what the uploads became. */
+    activitiesDeleted: false,
+    /** On every reply. */
+    headers: {} as Query,
   };
 
   function issueTokens() {
@@ -44,8 +50,11 @@ export async function startStravaMock(now: () => number = Date.now) {
 
   function describeUpload(id: number, isDone: boolean): string {
     const error = isDone ? state.uploadError : null;
-    const activityId = isDone && !error ? FIRST_ACTIVITY_ID + BigInt(id - 1) : null;
-    return `{"id":${id},"id_str":"${id}","error":${JSON.stringify(error)},"activity_id":${activityId}}`;
+    const isDeleted = isDone && state.activitiesDeleted;
+    const activityId = isDone && !error && !isDeleted ? FIRST_ACTIVITY_ID + BigInt(id - 1) : null;
+    const status = isDeleted ? 'The created activity has been deleted.' : 'Anything else.';
+    const fields = JSON.stringify({ id, id_str: String(id), error, status });
+    return `${fields.slice(0, -1)},"activity_id":${activityId}}`;
   }
 
   app.addContentTypeParser(
@@ -58,6 +67,7 @@ export async function startStravaMock(now: () => number = Date.now) {
   );
   app.addHook('onRequest', async ({ method, routeOptions, headers }, reply) => {
     state.calls.push(`${method} ${routeOptions.url}`);
+    reply.headers(state.headers);
     if (state.failWith) return reply.status(state.failWith).send('Something else');
     if (!routeOptions.url?.startsWith('/api')) return;
     const { grant } = state;
@@ -92,7 +102,8 @@ export async function startStravaMock(now: () => number = Date.now) {
   app.post<{ Body: { file: Blob } }>('/api/v3/uploads', async ({ body }, reply) => {
     const { file, ...fields } = body;
     const id = state.uploads.push({ fields, gpx: await file.text(), polls: 0 });
-    return reply.status(201).type('application/json').send(describeUpload(id, false));
+    reply.status(state.failsAtOnce ? 400 : 201).type('application/json');
+    return describeUpload(id, state.failsAtOnce);
   });
   app.get<{ Params: Query }>('/api/v3/uploads/:id', async ({ params }, reply) => {
     const upload = state.uploads[Number(params.id) - 1];
