@@ -2,6 +2,7 @@ import { ApiError, type Session } from '@orienteering/core';
 import { createUser, openSession } from '../account/users.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/tables.ts';
+import { transact } from '../db/transact.ts';
 import { digestOf, randomSecret } from '../random.ts';
 
 export const LINK_LIFE_MIN = 15;
@@ -42,7 +43,7 @@ export function redeemLink(
   signedInId: string | undefined,
 ): Promise<Session> {
   const now = context.now();
-  return context.db.transaction().execute(async (tx) => {
+  return transact(context.db, async (tx) => {
     const email = await spend(tx, token, now);
     const user = await tx
       .selectFrom('users')
@@ -66,7 +67,10 @@ export function redeemLink(
         .set({ email_verified_at: now, ...(distrusted && { password_hash: null }) })
         .where('id', '=', user.id)
         .execute();
-      if (distrusted) await tx.deleteFrom('tokens').where('user_id', '=', user.id).execute();
+      // Their Strava link would send the owner's tracks to them.
+      for (const table of distrusted ? (['tokens', 'strava_links'] as const) : []) {
+        await tx.deleteFrom(table).where('user_id', '=', user.id).execute();
+      }
     }
     return openSession(tx, user.id, 'link', now);
   });

@@ -1,12 +1,12 @@
 import { ACKNOWLEDGED, ApiError, routes } from '@orienteering/core';
-import { countAttempt } from '../auth/attempts.ts';
+import { countAttempt, QUARTER_HOUR_MS } from '../auth/attempts.ts';
 import { hashPassword } from '../auth/passwords.ts';
+import { transact } from '../db/transact.ts';
 import { mount, type Area } from '../http/mount.ts';
 import type { Settings } from '../settings.ts';
 import { createLink, redeemLink } from './links.ts';
 import { mailLink } from './mail.ts';
 
-const QUARTER_HOUR_MS = 15 * 60_000;
 const LINKS_TO_MAILBOX = { name: 'link to', most: 5, periodMs: QUARTER_HOUR_MS };
 /** A whole event may sign in from behind one network address. */
 const LINKS_FROM_NETWORK = { name: 'link from', most: 2500, periodMs: 24 * 3_600_000 };
@@ -37,7 +37,7 @@ export const serveMagicLinks: Area = (app, context) => {
       throw new ApiError('forbidden', 'To set a password, first sign in with a new e-mail link.');
     }
     const password_hash = await hashPassword(body.password);
-    await db.transaction().execute(async (tx) => {
+    await transact(db, async (tx) => {
       await tx.updateTable('users').set({ password_hash }).where('id', '=', id).execute();
       await tx
         .deleteFrom('tokens')

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createLink as createMagicLink } from '../../src/magicLinks/links.ts';
 import { outcome } from '../support/racing.ts';
 import { MINUTE_MS } from '../support/server.ts';
 import { stravaScene } from './scene.ts';
@@ -68,3 +69,11 @@ test.each([null, 503])(
     expect(await server.db.selectFrom('strava_links').selectAll().execute()).toEqual([]);
   },
 );
+
+test("whoever signed up with another's address leaves no Strava link behind for them", async () => {
+  const { server, runner, link } = await stravaScene();
+  await link();
+  const token = new URL(await createMagicLink(server, runner.email)).searchParams.get('token')!;
+  const { user } = await server.apiFor(null).redeemMagicLink({ body: { token } });
+  expect(user).toMatchObject({ id: runner.id, stravaLinked: false });
+});
