@@ -1,8 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import type { Course } from '@orienteering/core';
+import type { Course, RaceEvent } from '@orienteering/core';
 import { squareDraft } from '@orienteering/core/testing';
 import { expect } from 'vitest';
-import { contract, DAY_MS, openEvent, openFor, outcome, publish, register } from './backends.ts';
+import {
+  contract,
+  DAY_MS,
+  follow,
+  openEvent,
+  openFor,
+  outcome,
+  publish,
+  register,
+} from './backends.ts';
 
 const body = squareDraft();
 const needs = (feature: string) => ({ code: 'premium_required', details: { feature } });
@@ -153,6 +162,56 @@ contract(
     ).rejects.toMatchObject(needs('moreEvents'));
   },
 );
+
+contract(
+  'a lapsed owner can keep an event open longer only within the free limits',
+  async ({ addUser, clock }) => {
+    const owner = await addUser({ premium: true });
+    const settings = openFor(40 * 24, clock.now);
+    const live = await publish(owner, { ...settings, liveEnabled: true });
+    const freeOrder = await publish(owner, settings, { type: 'freeOrder' });
+    clock.now += 31 * DAY_MS;
+    const move = (event: RaceEvent, days: number, liveEnabled = event.liveEnabled) =>
+      owner.api.updateEvent({
+        params: event,
+        body: { ...settings, liveEnabled, closesAt: settings.closesAt + days * DAY_MS },
+      });
+
+    await expect(move(live, 1)).rejects.toMatchObject(needs('live'));
+    await expect(move(live, 1, false)).rejects.toMatchObject(needs('moreEvents'));
+    await move(live, -1);
+    await owner.api.closeEvent({ params: live });
+    await expect(move(freeOrder, 1)).rejects.toMatchObject(needs('courseTypes'));
+    await owner.api.closeEvent({ params: freeOrder });
+    expect(await outcome(move(live, 1, false))).toBe('ok');
+  },
+);
+
+contract('names are listed as a person would sort them', async (backend) => {
+  const { owner, event, params } = await openEvent(backend, { name: 'Zulu' });
+  const names = ['Åsen', 'blue', 'Club 2', 'Club 10'];
+  for (const name of names.toReversed()) {
+    await publish(owner, { ...openFor(2, event.opensAt), name }, { name });
+    await follow(await backend.addUser({ name }), event);
+  }
+  const { courses } = await owner.api.listCourses();
+  const { events } = await owner.api.listEvents();
+  const { people } = await owner.api.listEventPeople({ params });
+  expect(courses.map(({ name }) => name)).toEqual([...names, 'Zulu']);
+  expect(events.map(({ name }) => name)).toEqual([...names, event.name]);
+  expect(people.map(({ displayName }) => displayName)).toEqual(names);
+});
+
+contract('an event cannot be published with a window that is over', async ({ addUser, clock }) => {
+  const inSeconds = {
+    ...openFor(1, 0),
+    opensAt: clock.now / 1000,
+    closesAt: clock.now / 1000 + 60,
+  };
+  await expect(publish(await addUser(), inSeconds)).rejects.toMatchObject({
+    details: { fields: { closesAt: 'Choose a time that is still to come.' } },
+  });
+});
 
 contract('the free plan has one open event, without live tracking', async ({ addUser, clock }) => {
   const owner = await addUser();

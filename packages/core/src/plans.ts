@@ -30,7 +30,7 @@ export function featureNeededForCourse(
   return type === 'standard' ? null : 'courseTypes';
 }
 
-/** The same for publishing or reopening. An event counts as open until its window has closed. */
+/** The same for publishing, extending or reopening. An event is open until its window has closed. */
 export function featureNeededForEvent(
   plan: Plan,
   event: { courseType: CourseType; liveEnabled: boolean; openCountAfter: number },

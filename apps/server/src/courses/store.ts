@@ -1,4 +1,4 @@
-import { idTaken, notFound, summariseLayout } from '@orienteering/core';
+import { idTaken, inCourseOrder, notFound, summariseLayout } from '@orienteering/core';
 import type { Course, CourseSummary } from '@orienteering/core';
 import type { ExpressionBuilder } from 'kysely';
 import type { Db, Tables } from '../db/tables.ts';
@@ -115,12 +115,12 @@ export async function listCourses(db: Db, ownerId: string): Promise<CourseSummar
         .as('eventCount'),
     )
     .where('owner_id', '=', ownerId)
-    .orderBy('updated_at', 'desc')
-    .orderBy('name')
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    locked: Boolean(row.locked),
-    sketch: JSON.parse(row.sketch),
-  }));
+  return rows
+    .map((row) => ({
+      ...row,
+      locked: Boolean(row.locked),
+      sketch: JSON.parse(row.sketch),
+    }))
+    .sort(inCourseOrder);
 }

@@ -1,4 +1,4 @@
-import { shownStatus, toRaceCourse } from '@orienteering/core';
+import { inEventOrder, inFollowerOrder, shownStatus, toRaceCourse } from '@orienteering/core';
 import type { EventPerson, EventSummary, RaceEvent } from '@orienteering/core';
 import type { Context } from '../context.ts';
 import { loadCourse } from '../courses/store.ts';
@@ -75,12 +75,8 @@ export async function listEvents({ db, now }: Reader, userId: string): Promise<E
     .where('user_id', '=', userId)
     .union(db.selectFrom('followers').select('event_id').where('user_id', '=', userId))
     .union(db.selectFrom('events').select('id as event_id').where('owner_id', '=', userId));
-  const rows = await eventsSeenBy(db, userId)
-    .where('e.id', 'in', mine)
-    .orderBy('e.opens_at', 'desc')
-    .orderBy('e.name')
-    .execute();
-  return rows.map((row) => toSummary(row, userId, now()));
+  const rows = await eventsSeenBy(db, userId).where('e.id', 'in', mine).execute();
+  return rows.map((row) => toSummary(row, userId, now())).sort(inEventOrder);
 }
 
 export async function withCourse(db: Db, event: EventSummary): Promise<RaceEvent> {
@@ -103,7 +99,6 @@ export async function listPeople({ db, now }: Reader, event: EventSummary): Prom
     .innerJoin('users', 'users.id', 'followers.user_id')
     .select(['user_id as userId', 'display_name as displayName'])
     .where('event_id', '=', event.id)
-    .orderBy('display_name')
     .execute();
   return [
     ...runners.map((row) => ({
@@ -117,6 +112,6 @@ export async function listPeople({ db, now }: Reader, event: EventSummary): Prom
         reviewRequested: row.review_requested === 1,
       },
     })),
-    ...followers.map((follower) => ({ ...follower, run: null })),
+    ...followers.map((follower) => ({ ...follower, run: null })).sort(inFollowerOrder),
   ];
 }

@@ -1,4 +1,4 @@
-import { ApiError, refuseIfNeeded } from '../api/errors.ts';
+import { ApiError, invalidFields, refuseIfNeeded } from '../api/errors.ts';
 import type { EventSettings } from '../api/events.ts';
 import type { Course } from '../course/schema.ts';
 import { windowState, type StartWindow } from '../events/window.ts';
@@ -17,11 +17,11 @@ export interface EventChange {
   now: number;
 }
 
-/** An open event goes on when premium lapses. Publishing or reopening one is new work. */
+/** An open event goes on when premium lapses. Publishing, extending or reopening one is new work. */
 export function checkEventChange(change: EventChange): void {
   const { plan, course, before, after, otherOpenCount, now } = change;
-  const staysOpen = after.closesAt > now;
-  if (before && !(before.closesAt <= now && staysOpen)) {
+  if (after.closesAt <= Math.max(now, before?.closesAt ?? 0)) {
+    if (!before) throw invalidFields([['closesAt', 'Choose a time that is still to come.']]);
     if (plan === 'free' && after.liveEnabled && !before.liveEnabled) refuseIfNeeded('live');
     return;
   }
@@ -32,7 +32,7 @@ export function checkEventChange(change: EventChange): void {
     featureNeededForEvent(plan, {
       courseType: course.type,
       liveEnabled: after.liveEnabled,
-      openCountAfter: staysOpen ? otherOpenCount + 1 : 0,
+      openCountAfter: otherOpenCount + 1,
     }),
   );
 }
