@@ -1,9 +1,7 @@
 import type { CourseMap, LatLng, NearMiss, Punch, RaceCourse } from '@orienteering/core';
 import { useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TRACK_COLORS } from '../theme';
-import { IconButton } from './kit';
-import { CourseMapView, type CourseMapHandle } from './map';
+import { CourseMapView, FitButton, type CourseMapHandle } from './map';
 
 export interface RunMapHandle {
   show(miss: NearMiss): void;
@@ -27,7 +25,6 @@ export function RunMap({
   nearMisses,
   ref,
 }: RunMapProps): ReactElement {
-  const { t } = useTranslation();
   const view = useRef<CourseMapHandle>(null);
   useImperativeHandle(ref, () => ({
     show: (miss) => view.current?.fit([miss, course.controls[miss.seq - 1]!]),
@@ -47,14 +44,7 @@ export function RunMap({
       nearMisses={missed}
       // A track is taken to grow, so the server's version of it needs another id.
       tracks={track && [{ id: `run-${track.length}`, color: TRACK_COLORS[1], points: track }]}
-      buttons={
-        <IconButton
-          floating
-          icon="expand-outline"
-          label={t('race.wholeCourse')}
-          onPress={() => view.current?.fit()}
-        />
-      }
+      buttons={<FitButton onPress={() => view.current?.fit()} />}
     />
   );
 }

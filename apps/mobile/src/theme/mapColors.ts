@@ -9,7 +9,6 @@ export const MAP_COLORS = {
   overprintTint: 'rgba(176, 23, 159, 0.16)',
   punched: '#047857',
   punchedTint: 'rgba(4, 120, 87, 0.22)',
-  next: 'rgba(255, 196, 0, 0.45)',
   missed: '#c81e1e',
   missedTint: 'rgba(200, 30, 30, 0.16)',
   position: '#1459e6',

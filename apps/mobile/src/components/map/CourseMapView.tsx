@@ -13,6 +13,9 @@ import type { CourseMapViewProps } from './types';
 import { useCamera } from './useCamera';
 import { useScene, type Drag } from './useScene';
 
+/** With the margin of a fit, this keeps a start in the corner off the scale bar. */
+const SCALE_CLEARANCE_PX = 12;
+
 export function CourseMapView(props: CourseMapViewProps): ReactElement {
   const { t } = useTranslation();
   const [size, setSize] = useState<Size | null>(null);
@@ -43,7 +46,7 @@ function SizedMap({ size, ...props }: CourseMapViewProps & { size: Size }): Reac
     sources,
     size,
     insets,
-    hasZoomButtons ? TOUCH_TARGET : 0,
+    { right: hasZoomButtons ? TOUCH_TARGET : 0, bottom: still ? 0 : SCALE_CLEARANCE_PX },
   );
   const ground = chooseGround(sources, {
     hasPlatformMap: SURFACE.hasPlatformMap,
@@ -83,7 +86,11 @@ function SizedMap({ size, ...props }: CourseMapViewProps & { size: Size }): Reac
           else props.onPressRunner?.(target.runnerId);
         }}
       />
-      <MapFurniture {...{ camera, ground, insets }} onZoom={hasZoomButtons ? zoomBy : undefined}>
+      <MapFurniture
+        {...{ camera, ground, insets }}
+        hasScale={!still}
+        onZoom={hasZoomButtons ? zoomBy : undefined}
+      >
         {props.buttons}
       </MapFurniture>
     </>

@@ -12,6 +12,7 @@ interface MapFurnitureProps {
   camera: Camera;
   ground: Ground;
   insets: MapInsets;
+  hasScale: boolean;
   onZoom?: (levels: number) => void;
   children: ReactNode;
 }
@@ -21,7 +22,7 @@ const PLATFORM_MARK_PX = 28;
 
 /** The scale bar, the base layer's credit and the floating buttons. */
 export function MapFurniture(props: MapFurnitureProps): ReactElement {
-  const { camera, ground, insets, onZoom, children } = props;
+  const { camera, ground, insets, hasScale, onZoom, children } = props;
   const { t } = useTranslation();
   const attribution = useServerInfo()?.baseLayer?.attribution;
   const { metres, px } = scaleAt(camera);
@@ -34,12 +35,14 @@ export function MapFurniture(props: MapFurnitureProps): ReactElement {
   return (
     <View style={[styles.frame, insets]}>
       <View style={[styles.notes, { marginBottom: lift }]}>
-        <View role="img" aria-label={t('map.scale', { length })} style={styles.plate}>
-          <AppText variant="caption" maxFontSizeMultiplier={1.2} style={styles.ink}>
-            {length}
-          </AppText>
-          <View style={[styles.bar, { width: px }]} />
-        </View>
+        {hasScale && (
+          <View role="img" aria-label={t('map.scale', { length })} style={styles.plate}>
+            <AppText variant="caption" maxFontSizeMultiplier={1.2} style={styles.ink}>
+              {length}
+            </AppText>
+            <View style={[styles.bar, { width: px }]} />
+          </View>
+        )}
         {!!attribution && (
           <AppText variant="caption" maxFontSizeMultiplier={1} style={[styles.plate, styles.ink]}>
             {attribution}

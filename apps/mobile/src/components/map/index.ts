@@ -1,4 +1,5 @@
 export * from './CourseMapView';
 export * from './CourseThumbnail';
+export * from './FitButton';
 export * from './MapLayout';
 export type * from './types';

@@ -71,11 +71,11 @@ export interface CourseMapViewProps {
   /** Each is joined to its control and labelled with its distance. Core's `NearMiss` fits. */
   nearMisses?: readonly (LatLng & { seq: number; distanceM: number })[];
 
-  /** The map keeps this point in the middle. Clear it in `onPan`. */
+  /** The map opens close up on this point, and keeps it in the middle. Clear it in `onPan`. */
   follow?: LatLng | null;
   /** How much of each edge lies under the screen's own panels. */
   insets?: Partial<MapInsets>;
-  /** A preview that takes no gestures, and fits again when the course changes. */
+  /** A preview that takes no gestures, has no scale bar, and fits again when the course changes. */
   still?: boolean;
 
   /** The user has begun to drag the map. */

@@ -40,18 +40,22 @@ export function useCamera(
   sources: TileSources,
   size: Size,
   insets: MapInsets,
-  /** Kept free at the right when the map is fitted. */
-  buttonsPx: number,
+  /** Kept free for the map's furniture when it is fitted. */
+  clearance: Pick<MapInsets, 'right' | 'bottom'>,
 ): CameraControl {
   const { course, follow, still, tracks = [] } = props;
   const subjects = subjectsOf(props, sources);
   const subjectRank = subjects.findIndex((points) => points.length > 0);
   const subject = subjects[subjectRank]!;
   const fitting = (points: readonly LatLng[]): Camera =>
-    cameraFitting(points, size, { ...insets, right: insets.right + buttonsPx });
+    cameraFitting(points, size, {
+      ...insets,
+      right: insets.right + clearance.right,
+      bottom: insets.bottom + clearance.bottom,
+    });
   const openingCamera = (): Camera => {
     const fitted = fitting(subject);
-    return follow ? cameraOn(follow, fitted.zoom, insets) : fitted;
+    return follow ? cameraOn(follow, Math.max(fitted.zoom, ZOOM.closeUp), insets) : fitted;
   };
 
   const [camera, onSettle] = useState(openingCamera);

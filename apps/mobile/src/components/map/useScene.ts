@@ -45,7 +45,7 @@ export function useScene(
     const resting = all.filter(({ key }) => !lifted.some((shape) => shape.key === key));
     return {
       course: resting.filter(({ kind }) => kind !== 'text'),
-      numbers: resting.filter(({ kind }) => kind === 'text'),
+      numbers: resting.filter((shape) => shape.kind === 'text'),
     };
   }, [course, route, marks, frame, held]);
   const drawDragged = (): readonly Shape[] => {
@@ -68,7 +68,7 @@ export function useScene(
     ...overprint,
     moving: [
       ...drawDragged(),
-      ...drawNearMisses(course, props.nearMisses, frame),
+      ...drawNearMisses(course, props.nearMisses ?? [], overprint.numbers, frame),
       ...drawRunners(props.runners ?? [], frame, { ...frame.toPx(camera.centre), ...size }),
       ...drawPosition(props),
     ],

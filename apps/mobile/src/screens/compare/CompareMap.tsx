@@ -1,8 +1,7 @@
 import type { Run } from '@orienteering/core';
 import { useMemo, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/kit';
-import { CourseMapView, type CourseMapHandle, type RunnerMarker } from '../../components/map';
+import { CourseMapView, FitButton } from '../../components/map';
+import type { CourseMapHandle, RunnerMarker } from '../../components/map';
 import { useObserved } from '../../hooks/useObserved';
 import { tailAt, type Replay } from './replay';
 import type { Compared } from './useComparison';
@@ -23,7 +22,6 @@ function markersAt(runners: readonly Compared[], atMs: number): RunnerMarker[] {
 }
 
 export function CompareMap({ run, runners, replay, durationMs }: CompareMapProps): ReactElement {
-  const { t } = useTranslation();
   const map = useRef<CourseMapHandle>(null);
   const { atMs, playing } = useObserved(replay);
   // Paused at either end, the whole tracks are what there is to see.
@@ -39,17 +37,7 @@ export function CompareMap({ run, runners, replay, durationMs }: CompareMapProps
       })),
     [runners, isUnderWay],
   );
-  const buttons = useMemo(
-    () => (
-      <IconButton
-        floating
-        icon="scan-outline"
-        label={t('compare.showAll')}
-        onPress={() => map.current?.fit()}
-      />
-    ),
-    [t],
-  );
+  const buttons = useMemo(() => <FitButton onPress={() => map.current?.fit()} />, []);
   return (
     <CourseMapView
       ref={map}

@@ -3,9 +3,10 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { AppText, Badge, IconButton, Row, SearchField } from '../../components/kit';
+import { AppText, Badge, Row, SearchField } from '../../components/kit';
 import {
   CourseMapView,
+  FitButton,
   MapLayout,
   type CourseMapHandle,
   type RunnerMarker,
@@ -54,10 +55,7 @@ export function LiveField({ event }: { event: RaceEvent }): ReactElement {
       onPan={() => setChosen(chosen && { ...chosen, followed: false })}
       onPressRunner={choose}
       buttons={
-        <IconButton
-          floating
-          icon="scan-outline"
-          label={t('live.showAll')}
+        <FitButton
           onPress={() => {
             setChosen(null);
             map.current?.fit();

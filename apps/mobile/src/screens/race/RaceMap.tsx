@@ -2,7 +2,7 @@ import { isComplete, nextControl } from '@orienteering/core';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/kit';
-import { CourseMapView, type CourseMapHandle } from '../../components/map';
+import { CourseMapView, FitButton, type CourseMapHandle } from '../../components/map';
 import type { LiveRace } from '../../services/race';
 import { TRACK_COLORS } from '../../theme';
 import { followTrail } from './trail';
@@ -36,16 +36,11 @@ export function RaceMap({ race: { setup, state, fixes } }: { race: LiveRace }): 
       next={isComplete(course, punches) ? 'finish' : nextControl(course, punches)?.seq}
       tracks={[{ id: 'trail', color: TRACK_COLORS[0], points: trail() }]}
       position={lastFix}
-      follow={following ? lastFix : null}
+      follow={following ? (lastFix ?? course.start) : null}
       onPan={() => setFollowing(false)}
       buttons={
         <>
-          <IconButton
-            floating
-            icon="expand-outline"
-            label={t('race.wholeCourse')}
-            onPress={showWholeCourse}
-          />
+          <FitButton onPress={showWholeCourse} />
           <IconButton
             floating
             icon={following ? 'locate' : 'locate-outline'}

@@ -30,6 +30,15 @@ export function textWidthPx(text: string, sizePx: number): number {
   return text.length * sizePx * 0.62;
 }
 
+export function circleAt(at: Pixel, radiusPx: number): Obstacle {
+  return { from: at, to: at, radiusPx };
+}
+
+export function letteringAt({ x, y }: Pixel, text: string, sizePx: number): Obstacle {
+  const reach = Math.max(0, textWidthPx(text, sizePx) - sizePx) / 2;
+  return { from: { x: x - reach, y }, to: { x: x + reach, y }, radiusPx: sizePx / 2 };
+}
+
 function distanceTo({ x, y }: Pixel, { from, to, radiusPx }: Obstacle): number {
   const [dx, dy] = [to.x - from.x, to.y - from.y];
   const along = ((x - from.x) * dx + (y - from.y) * dy) / (dx * dx + dy * dy || 1);

@@ -3,8 +3,9 @@ import { MAP_COLORS } from '../../../theme/mapColors';
 import type { Pixel } from '../../../utils/mercator';
 import type { CourseMapViewProps, DrawnCourse, RunnerMarker } from '../types';
 import type { Frame, Size } from './camera';
-import { createLabelPlacer } from './labels';
-import { DOT_EDGE_PX, type Shape } from './shapes';
+import { circleAt, createLabelPlacer, letteringAt } from './labels';
+import { circleRadiusPx } from './overprint';
+import { DOT_EDGE_PX, type Shape, type ShapeOf } from './shapes';
 
 const ABOVE = -Math.PI / 2;
 const LABEL_PX = 12;
@@ -34,10 +35,15 @@ export function drawPosition({ position }: Pick<CourseMapViewProps, 'position'>)
 
 export function drawNearMisses(
   { controls }: DrawnCourse,
-  nearMisses: CourseMapViewProps['nearMisses'] = [],
+  nearMisses: NonNullable<CourseMapViewProps['nearMisses']>,
+  numbers: readonly ShapeOf<'text'>[],
   frame: Frame,
 ): Shape[] {
-  const placeLabel = createLabelPlacer([]);
+  if (nearMisses.length === 0) return [];
+  const placeLabel = createLabelPlacer([
+    ...controls.map((at) => circleAt(frame.toPx(at), circleRadiusPx(at.lat, frame.zoom))),
+    ...numbers.map(({ at, text, sizePx }) => letteringAt(frame.toPx(at), text, sizePx)),
+  ]);
   const color = MAP_COLORS.missed;
   return nearMisses.flatMap(({ seq, lat, lon, distanceM }): Shape[] => {
     const control = controls[seq - 1];
@@ -94,7 +100,7 @@ export function drawRunners(
     selectedFirst.map((runner) => ({ ...frame.toPx(runner), runner })).filter(isNearScreen),
   );
   const isCrowd = spotted.length > MOST_LABELS;
-  const placeLabel = createLabelPlacer(spotted.map((at) => ({ from: at, to: at, radiusPx: 6 })));
+  const placeLabel = createLabelPlacer(spotted.map((at) => circleAt(at, 6)));
   const [tails, dots, labels]: [Shape[], Shape[], Shape[]] = [[], [], []];
 
   for (const { id, tail, color } of runners) {

@@ -1,9 +1,9 @@
 import { i18n } from '../../../i18n';
 import { MAP_COLORS } from '../../../theme/mapColors';
-import { clamp, metresPerPxAt, type Pixel } from '../../../utils/mercator';
+import { clamp, metresPerPxAt } from '../../../utils/mercator';
 import type { CourseMapViewProps, CoursePoint, DrawnCourse } from '../types';
 import type { Frame } from './camera';
-import { createLabelPlacer, type Obstacle } from './labels';
+import { circleAt, createLabelPlacer } from './labels';
 import { controlName, type Place } from './places';
 import type { Shape } from './shapes';
 import { legBetween, outerRadius, symbolOf, type Sited } from './symbols';
@@ -17,11 +17,15 @@ type Standing = 'plain' | 'punched' | 'missed' | 'next' | 'selected';
 
 const LOOKS: Record<Standing, { color: string; fill?: string }> = {
   plain: { color: MAP_COLORS.overprint },
-  next: { color: MAP_COLORS.overprint, fill: MAP_COLORS.next },
+  next: { color: MAP_COLORS.overprint },
   selected: { color: MAP_COLORS.position, fill: MAP_COLORS.positionTint },
   punched: { color: MAP_COLORS.punched, fill: MAP_COLORS.punchedTint },
   missed: { color: MAP_COLORS.missed, fill: MAP_COLORS.missedTint },
 };
+
+/** A label this wide, beside a control at the course's edge, would fall off a fitted map. */
+const WIDE_LABEL_PX = 60;
+const NEXT_EXTRA_PX = 2.5;
 
 /** As on paper, a circle covers a fixed piece of ground, but never grows or shrinks past reading. */
 export function circleRadiusPx(lat: number, zoom: number): number {
@@ -44,9 +48,9 @@ function labelOf(course: DrawnCourse, place: Place, standing: Standing): string 
   return standing === 'punched' ? `${text}✓` : standing === 'missed' ? `${text}✗` : text;
 }
 
-/** The side that faces away from the place's own legs; with none, above and to the right. */
-function openSide(site: Sited, legs: readonly [Sited, Sited][]): number {
-  const away = { x: 0.02, y: -0.02 };
+/** The side that faces away from the place's own legs; with none, above and to one side. */
+function openSide(site: Sited, legs: readonly [Sited, Sited][], eastEdge: number): number {
+  const away = { x: eastEdge - site.x < WIDE_LABEL_PX ? -0.02 : 0.02, y: -0.02 };
   for (const [from, to] of legs) {
     if (from !== site && to !== site) continue;
     const other = from === site ? to : from;
@@ -56,8 +60,6 @@ function openSide(site: Sited, legs: readonly [Sited, Sited][]): number {
   }
   return Math.atan2(away.y, away.x);
 }
-
-const circleAt = (at: Pixel, radiusPx: number): Obstacle => ({ from: at, to: at, radiusPx });
 
 /** With `only`, just that place and the legs that touch it: what moves while it is dragged. */
 export function drawOverprint(
@@ -70,6 +72,8 @@ export function drawOverprint(
   if (route.length === 0) return [];
   const radiusPx = circleRadiusPx(route[0]!.at.lat, frame.zoom);
   const widthPx = radiusPx < 11 ? 2 : 3;
+  // A fill would hide the feature that the runner is looking for, and yellow reads as open land.
+  const widthOf = (isDue: boolean): number => widthPx + (isDue ? NEXT_EXTRA_PX : 0);
   const sites = new Map<Place, Sited>();
   for (const place of route) sites.set(place, { ...frame.toPx(place.at), place, radiusPx });
   const stops = route.map((place) => sites.get(place)!);
@@ -84,7 +88,9 @@ export function drawOverprint(
     if (!ends) return;
     const opacity = marks.punchedSeqs?.includes(index + firstSeq) ? 0.4 : 1;
     const path = ends.map(frame.toLatLng);
-    const stroke = { color: MAP_COLORS.overprint, widthPx, cased: true };
+    const isDue =
+      marks.next === (index + firstSeq > course.controls.length ? 'finish' : index + firstSeq);
+    const stroke = { color: MAP_COLORS.overprint, widthPx: widthOf(isDue), cased: true };
     shapes.push({ kind: 'line', key: `leg ${index}`, path, opacity, ...stroke });
   });
 
@@ -92,6 +98,7 @@ export function drawOverprint(
     ...legs.map(([from, to]) => ({ from, to, radiusPx: widthPx })),
     ...[...sites.values()].map((site) => circleAt(site, outerRadius(site))),
   ]);
+  const eastEdge = Math.max(...stops.map(({ x }) => x));
   const labels: Shape[] = [];
   const sizePx = radiusPx < 11 ? 12 : radiusPx < 15 ? 14 : 17;
   for (const site of [...sites.values()].filter(isDrawn)) {
@@ -104,12 +111,13 @@ export function drawOverprint(
       const radiusM = course.punchRadiusM;
       shapes.push({ kind: 'ring', key: `punch ${point}`, at, radiusM, ...look });
     }
-    shapes.push(...symbolOf(site, legs[0]?.[1], frame, { color, fill, widthPx }));
+    const stroke = { color, fill, widthPx: widthOf(standing === 'next') };
+    shapes.push(...symbolOf(site, legs[0]?.[1], frame, stroke));
     if (typeof point !== 'number') continue;
 
     const text = labelOf(course, site.place, standing);
     const essential = standing === 'next' || standing === 'selected' || standing === 'missed';
-    const angle = openSide(site, legs);
+    const angle = openSide(site, legs, eastEdge);
     const spot = placeLabel({ around: site, radiusPx, text, sizePx, angle, essential });
     if (!spot) continue;
     const label = { text, color, sizePx, target: { point } };
