@@ -1,10 +1,19 @@
-import { addControl, emptyCourse, movePoint, UnreachableError, type Api } from '@orienteering/core';
+import {
+  addControl,
+  courseDraftSchema,
+  emptyCourse,
+  movePoint,
+  UnreachableError,
+  type Api,
+} from '@orienteering/core';
 import { at, squareDraft } from '@orienteering/core/testing';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { createFakeServer } from '../../src/services/api/fake';
 import { documentsOf } from '../../src/services/documents';
 import { createEditor, type Editor } from '../../src/services/editing/createEditor';
+import { createImport } from '../../src/services/editing/createImport';
+import { publishCourse } from '../../src/services/editing/publishCourse';
 import { NewerVersionError } from '../../src/services/editing/saveCourse';
 import { readUnsavedWork } from '../../src/services/editing/unsavedWork';
 
@@ -42,7 +51,7 @@ async function setUp() {
 }
 
 /** The first such call reaches the server, and its reply is lost. */
-function losingOneReply(api: Api, name: 'createCourse' | 'updateCourse'): Api {
+function losingOneReply(api: Api, name: keyof Api): Api {
   const call = vi.fn(api[name] as (input: never) => Promise<unknown>);
   call.mockImplementationOnce(async (input) => {
     await api[name](input);
@@ -91,6 +100,15 @@ describe('the editor', () => {
     rename(editor, 'Mine');
     await expect(editor.save()).rejects.toThrow(UnreachableError);
     expect(await editor.save()).toMatchObject({ name: 'Mine', version: 2 });
+  });
+
+  it('saves later edits over its own save whose reply was lost', async () => {
+    const { api, open, saved } = await setUp();
+    const editor = open(saved, losingOneReply(api, 'updateCourse'));
+    rename(editor, 'First');
+    await expect(editor.save()).rejects.toThrow(UnreachableError);
+    rename(editor, 'Second');
+    expect(await editor.save()).toMatchObject({ name: 'Second', version: 3 });
   });
 
   it('catches a newer save, even one made while its changes lay unopened', async () => {
@@ -148,5 +166,38 @@ describe('the editor', () => {
     const editor = (await setUp()).open();
     rename(editor, 'Too much');
     expect(editor.get()).toMatchObject({ hasChanges: true, kept: false });
+  });
+});
+
+describe('a second try after a lost reply', () => {
+  it('publishes one event, with the edits made in between', async () => {
+    const { api, saved } = await setUp();
+    const flaky = losingOneReply(api, 'publishEvent');
+    const ids = { id: randomUUID(), courseId: saved.id };
+    const opensAt = Date.now();
+    const first = { name: 'First', opensAt, closesAt: opensAt + 60_000, liveEnabled: false };
+    await expect(publishCourse(flaky, ids, first)).rejects.toThrow(UnreachableError);
+
+    const second = { ...first, name: 'Second', closesAt: opensAt + 120_000, liveEnabled: true };
+    expect(await publishCourse(flaky, ids, second)).toMatchObject(second);
+    expect((await api.listEvents()).events).toMatchObject([second]);
+  });
+
+  it('imports each course once, with the edits made in between', async () => {
+    const { api } = await setUp();
+    const send = createImport(losingOneReply(api, 'importCourses'));
+    const { controls, ...square } = courseDraftSchema.parse(squareDraft());
+    const named = (name: string) => ({
+      ...square,
+      name,
+      id: randomUUID(),
+      controls: controls.map((control) => ({ ...control, id: randomUUID() })),
+    });
+    const [long, short] = [named('Long'), named('Short')];
+    await expect(send([long, short])).rejects.toThrow(UnreachableError);
+
+    expect(await send([long, { ...short, name: 'Sprint' }])).toEqual([long.id, short.id]);
+    const { courses } = await api.listCourses();
+    expect(courses.map(({ name }) => name).sort()).toEqual(['Long', 'Sprint', 'Square']);
   });
 });

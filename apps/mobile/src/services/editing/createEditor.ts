@@ -6,7 +6,7 @@ import {
   undoEdit,
   workingCourseSchema,
 } from '@orienteering/core';
-import type { Api, Course, EditHistory, WorkingCourse } from '@orienteering/core';
+import type { Api, Course, CourseDraft, EditHistory, WorkingCourse } from '@orienteering/core';
 import { createStore, type Observable } from '../../utils/store';
 import type { Documents } from '../documents';
 import { saveCourse } from './saveCourse';
@@ -52,6 +52,7 @@ interface EditorOptions {
 /** One course being edited. Each change goes to the device at once, so a kill loses nothing. */
 export function createEditor({ id, opening, api, documents }: EditorOptions): Editor {
   let latest = opening;
+  let unanswered: CourseDraft[] = [];
   const versionOf = (course: typeof opening): number | null =>
     'version' in course ? course.version : null;
   const slotOf = (version: number | null): string | null => (version === null ? null : id);
@@ -108,7 +109,9 @@ export function createEditor({ id, opening, api, documents }: EditorOptions): Ed
     async save(overVersion) {
       const { history, version } = store.get();
       const draft = courseDraftSchema.parse(history.present);
-      const saved = await saveCourse(api, id, overVersion ?? version, draft);
+      unanswered.push(draft);
+      const saved = await saveCourse(api, id, overVersion ?? version, draft, unanswered);
+      unanswered = [];
       latest = saved;
       if (version === null) keepUnsavedWork(documents, null, null);
       update({ baseline: history.present, version: saved.version, restored: false });

@@ -11,17 +11,21 @@ export class NewerVersionError extends Error {
   }
 }
 
-function isSameCourse(a: CourseDraft, b: CourseDraft): boolean {
+export function isSameCourse(a: CourseDraft, b: CourseDraft): boolean {
   const textOf = (course: CourseDraft): string => JSON.stringify(workingCourseSchema.parse(course));
   return textOf(a) === textOf(b);
 }
 
-/** Safe to repeat after a reply that never came. `version` is null for a first save. */
+/**
+ * Safe to repeat after a reply that never came. `version` is null for a first save. `unanswered`
+ * holds the drafts tried since the last save, any of which the server may have stored.
+ */
 export async function saveCourse(
   api: Api,
   id: string,
   version: number | null,
   draft: CourseDraft,
+  unanswered: readonly CourseDraft[] = [],
 ): Promise<Course> {
   const params = { id };
   if (version === null) {
@@ -38,6 +42,7 @@ export async function saveCourse(
     if (!isApiError(error, 'stale_version')) throw error;
     const newer = await api.getCourse({ params });
     if (isSameCourse(newer, draft)) return newer;
-    throw new NewerVersionError(newer);
+    if (!unanswered.some((own) => isSameCourse(newer, own))) throw new NewerVersionError(newer);
+    return saveCourse(api, id, newer.version, draft);
   }
 }
