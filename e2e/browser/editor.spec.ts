@@ -98,7 +98,7 @@ test('a course is placed with no pointer on the map, by search, position and coo
   const context = { viewport: { width: 1280, height: 800 } };
   const { page, api } = await newPerson({ path: '/course', context });
   await button(page, 'Add your map').click();
-  await expect(page.getByText(/Its operator can add one/)).toBeVisible();
+  await expect(page.getByText(/This server has no background map/)).toBeVisible();
   await button(page, 'Done').click();
 
   await page.getByLabel('Search a town').fill('vasteras');

@@ -7,6 +7,10 @@ export type CourseWarning =
   | { kind: 'insideFinish'; code: string }
   | { kind: 'overlap'; code: string; otherCode: string };
 
+export function hasSmallRadius({ punchMethod, punchRadiusM }: WorkingCourse): boolean {
+  return punchMethod !== 'qr' && punchRadiusM !== null && punchRadiusM < DEFAULT_PUNCH_RADIUS_M;
+}
+
 /** What may spoil a race but does not stop a save. Each place is warned of once at most. */
 export function courseWarnings(course: WorkingCourse): CourseWarning[] {
   const { punchRadiusM: radiusM, punchMethod, finish } = course;
@@ -19,7 +23,7 @@ export function courseWarnings(course: WorkingCourse): CourseWarning[] {
   }));
 
   const warnings: CourseWarning[] = [];
-  if (punchesByGps && radiusM < DEFAULT_PUNCH_RADIUS_M) warnings.push({ kind: 'smallRadius' });
+  if (hasSmallRadius(course)) warnings.push({ kind: 'smallRadius' });
   for (const { code, point } of places) {
     if (finishPoint && metresApart(point, finishPoint) <= radiusM) {
       warnings.push({ kind: 'insideFinish', code });

@@ -1,10 +1,10 @@
-import { LIMITS, type CourseMap, type LatLng } from '@orienteering/core';
-import { useState, type ReactElement } from 'react';
+import type { CourseMap, LatLng } from '@orienteering/core';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useServerInfo } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useApi';
 import { api } from '../../services/api';
-import { pickFile } from '../../services/pickFile';
 import { space } from '../../theme';
 import { describeError, formatDay } from '../../utils/format';
 import {
@@ -17,6 +17,7 @@ import {
   ProgressBar,
   Row,
 } from '../kit';
+import { useMapUpload } from './useMapUpload';
 import { covers, useOwnMaps } from './useOwnMaps';
 
 interface MapChooserProps {
@@ -26,23 +27,14 @@ interface MapChooserProps {
   onChange: (mapId: string | null) => void;
 }
 
-export const MAP_UPLOADS = { mutationKey: ['uploadMap'] };
-
 /** The owner's maps to choose from, and the upload of another. */
 export function MapChooser({ mapId, start, onChange }: MapChooserProps): ReactElement {
   const { t } = useTranslation();
   const query = useOwnMaps();
   const maps = query.data?.maps ?? [];
-  const [sending, setSending] = useState('');
-  const upload = useAction(
-    async () => {
-      const file = await pickFile(LIMITS.mapFileBytes);
-      if (!file) return;
-      setSending(file.name);
-      onChange((await api.uploadMap(file)).id);
-    },
-    { ...MAP_UPLOADS, onError: undefined, onSettled: () => setSending('') },
-  );
+  const { begin, sending, error } = useMapUpload(onChange);
+  const isDemo = !!useServerInfo()?.demo;
+  const addPracticeMap = useAction(async () => onChange((await api.addDemoMap()).id));
   const remove = useAction(async ({ id }: CourseMap) => {
     await api.deleteMap({ params: { id } });
     if (id === mapId) onChange(null);
@@ -72,7 +64,7 @@ export function MapChooser({ mapId, start, onChange }: MapChooserProps): ReactEl
       />
     </View>
   );
-  const failure = upload.error ?? query.error;
+  const failure = error ?? query.error;
 
   return (
     <View style={styles.chooser}>
@@ -111,11 +103,25 @@ export function MapChooser({ mapId, start, onChange }: MapChooserProps): ReactEl
         icon="cloud-upload-outline"
         label={t('editor.map.upload')}
         busy={!!sending}
-        onPress={upload.mutate}
+        onPress={begin}
       />
       <AppText variant="caption" ink="muted" aria-live="polite">
-        {sending ? t('editor.map.sending', { name: sending }) : t('editor.map.advice')}
+        {sending
+          ? t('editor.map.sending', {
+              name: sending.name,
+              megabytes: Math.ceil(sending.bytes.length / 2 ** 20),
+            })
+          : t('editor.map.advice')}
       </AppText>
+      {isDemo && !start && maps.length === 0 && (
+        <Button
+          look="secondary"
+          icon="leaf-outline"
+          label={t('editor.map.practice')}
+          busy={addPracticeMap.isPending}
+          onPress={addPracticeMap.mutate}
+        />
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { CourseSummary } from '@orienteering/core';
+import type { CourseSummary, WorkingCourse } from '@orienteering/core';
 import { i18n } from '../../i18n';
 import { formatLength } from '../../utils/format';
 
@@ -13,4 +13,8 @@ export function describeCourse({
     i18n.t('common.controls', { count: controlCount }),
     ...(type === 'standard' ? [formatLength(lengthM)] : []),
   ].join(' · ');
+}
+
+export function describePunching({ punchMethod, punchRadiusM }: WorkingCourse): string {
+  return i18n.t(`courses.punching.${punchMethod}`, { radius: punchRadiusM });
 }

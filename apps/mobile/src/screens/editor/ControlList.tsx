@@ -6,7 +6,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Button, Icon, Notice } from '../../components/kit';
 import { space } from '../../theme';
 import { formatLength } from '../../utils/format';
-import { ControlRow, PointRow } from './ControlRow';
+import { ControlRow } from './ControlRow';
+import { PointRow } from './PointRow';
 import type { Placing } from './usePlacing';
 import { describeWarning, nameOfTarget } from './wording';
 
@@ -96,7 +97,7 @@ export function ControlList(props: ControlListProps): ReactElement {
         const warning = warnings.find((each) => 'code' in each && each.code === code);
         return (
           <ControlRow
-            {...{ index, placing, onSelect }}
+            {...{ index, type, points, placing, onSelect }}
             name={nameOfTarget(course, index).toLowerCase()}
             title={t('editor.code', { code })}
             detail={type === 'rogaining' ? t('common.points', { count: points }) : legTo(index)}

@@ -1,52 +1,18 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { MOST_CONTROL_POINTS, type CourseType } from '@orienteering/core';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { AppText, Icon, IconButton, Row, Touchable } from '../../components/kit';
-import { radius, space, themedStyles } from '../../theme';
+import { AppText, Icon, IconButton } from '../../components/kit';
+import { themedStyles } from '../../theme';
+import { PointRow, type PointRowProps } from './PointRow';
 import type { Placing } from './usePlacing';
-
-interface PointRowProps {
-  mark: ReactNode;
-  title: string;
-  detail?: string;
-  problem?: string;
-  warning?: string;
-  selected: boolean;
-  onPress: () => void;
-  children?: ReactNode;
-}
-
-/** A line of the control list: the start, a control or the finish. */
-export function PointRow(props: PointRowProps): ReactElement {
-  const { mark, title, detail, problem, warning, selected, onPress, children } = props;
-  const styles = useStyles();
-  return (
-    <Row style={[styles.row, selected && styles.selected]}>
-      <Touchable onPress={onPress} style={styles.main}>
-        <View style={styles.mark}>{mark}</View>
-        <View style={styles.text}>
-          <AppText variant="label">{title}</AppText>
-          {!!detail && (
-            <AppText variant="caption" ink="muted">
-              {detail}
-            </AppText>
-          )}
-          {!!(problem ?? warning) && (
-            <AppText variant="caption" ink={problem ? 'danger' : 'warning'}>
-              {problem ?? warning}
-            </AppText>
-          )}
-        </View>
-      </Touchable>
-      {children}
-    </Row>
-  );
-}
 
 interface ControlRowProps extends Omit<PointRowProps, 'mark' | 'onPress' | 'children'> {
   index: number;
   name: string;
+  type: CourseType;
+  points: number;
   isLast: boolean;
   /** Null on a course that cannot be changed. */
   placing: Placing | null;
@@ -54,9 +20,10 @@ interface ControlRowProps extends Omit<PointRowProps, 'mark' | 'onPress' | 'chil
 }
 
 const SWIPE_WIDTH = 120;
+const POINTS_STEP = 10;
 
 export const ControlRow = memo(function ControlRow(props: ControlRowProps): ReactElement {
-  const { index, name, isLast, placing, onSelect, ...text } = props;
+  const { index, name, type, points, isLast, placing, onSelect, ...text } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const row = (
@@ -69,7 +36,7 @@ export const ControlRow = memo(function ControlRow(props: ControlRowProps): Reac
       }
       onPress={() => onSelect(index)}
     >
-      {placing && (
+      {placing && type === 'standard' && (
         <>
           <IconButton
             icon="chevron-up"
@@ -85,13 +52,33 @@ export const ControlRow = memo(function ControlRow(props: ControlRowProps): Reac
             disabled={isLast}
             onPress={() => placing.reorder(index, index + 1)}
           />
+        </>
+      )}
+      {placing && type === 'rogaining' && (
+        <>
           <IconButton
-            icon="trash-outline"
+            icon="remove-circle-outline"
             ink="muted"
-            label={t('editor.delete', { name })}
-            onPress={() => placing.remove(index)}
+            label={t('editor.fewerPoints', { name })}
+            disabled={points < POINTS_STEP}
+            onPress={() => placing.score(index, points - POINTS_STEP)}
+          />
+          <IconButton
+            icon="add-circle-outline"
+            ink="muted"
+            label={t('editor.morePoints', { name })}
+            disabled={points + POINTS_STEP > MOST_CONTROL_POINTS}
+            onPress={() => placing.score(index, points + POINTS_STEP)}
           />
         </>
+      )}
+      {placing && (
+        <IconButton
+          icon="trash-outline"
+          ink="muted"
+          label={t('editor.delete', { name })}
+          onPress={() => placing.remove(index)}
+        />
       )}
     </PointRow>
   );
@@ -114,25 +101,6 @@ export const ControlRow = memo(function ControlRow(props: ControlRowProps): Reac
 });
 
 const useStyles = themedStyles((colors) => ({
-  row: {
-    gap: 0,
-    paddingLeft: space.lg,
-    paddingRight: space.xs,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.surface,
-  },
-  selected: { backgroundColor: colors.brandTint },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 6 },
-  mark: {
-    width: 32,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.raised,
-  },
-  text: { flex: 1 },
   behind: { backgroundColor: colors.surface },
   bin: {
     width: SWIPE_WIDTH,

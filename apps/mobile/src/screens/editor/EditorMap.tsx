@@ -1,15 +1,17 @@
-import { summariseLayout } from '@orienteering/core';
 import type { CourseMap, EditTarget, LatLng, WorkingCourse } from '@orienteering/core';
 import { useMemo, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Badge, Button, IconButton, Row, showToast } from '../../components/kit';
-import { CourseMapView, type CourseMapHandle, type CoursePoint } from '../../components/map';
-import { useServerInfo } from '../../hooks/useAccount';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, showToast } from '../../components/kit';
+import {
+  CourseMapView,
+  FitButton,
+  type CourseMapHandle,
+  type CoursePoint,
+} from '../../components/map';
 import { currentPosition } from '../../services/location';
-import { PALETTES, radius, space, themedStyles } from '../../theme';
-import { describeCourse } from '../courses/describeCourse';
-import { PlaceSearch } from './PlaceSearch';
+import { PALETTES } from '../../theme';
+import { MapOverlay } from './MapOverlay';
 import type { Placing, PlacingMode } from './usePlacing';
 
 interface EditorMapProps {
@@ -37,8 +39,6 @@ const UNDER_SUMMARY = { top: 24 };
 export function EditorMap(props: EditorMapProps): ReactElement {
   const { course, map, openAt, mode, placing, handle, onChooseMap, compact } = props;
   const { t } = useTranslation();
-  const styles = useStyles();
-  const info = useServerInfo();
   const [position, setPosition] = useState<Awaited<ReturnType<typeof currentPosition>>>();
   const [locating, setLocating] = useState(false);
   const { type, start, finish, controls, punchRadiusM } = course;
@@ -48,7 +48,6 @@ export function EditorMap(props: EditorMapProps): ReactElement {
   );
 
   const insets = compact ? UNDER_SUMMARY : UNDER_SEARCH;
-  const offersMap = !course.mapId && !info?.baseLayer;
 
   async function goToPosition(): Promise<void> {
     setLocating(true);
@@ -75,14 +74,7 @@ export function EditorMap(props: EditorMapProps): ReactElement {
         })}
         buttons={
           <>
-            {start && (
-              <IconButton
-                floating
-                icon="scan-outline"
-                label={t('editor.showAll')}
-                onPress={() => handle.current?.fit()}
-              />
-            )}
+            {start && <FitButton onPress={() => handle.current?.fit()} />}
             {!compact && (
               <IconButton
                 floating
@@ -101,68 +93,17 @@ export function EditorMap(props: EditorMapProps): ReactElement {
           <View style={[styles.hair, styles.upright]} />
         </View>
       )}
-      <View style={styles.top}>
-        {!compact && (
-          <Row style={styles.facts}>
-            <PlaceSearch onFound={(at) => handle.current?.centreOn(at)} />
-            {placing && !offersMap && (
-              <IconButton
-                floating
-                icon="layers-outline"
-                label={t('editor.map.choose')}
-                onPress={onChooseMap}
-              />
-            )}
-          </Row>
-        )}
-        <Row style={styles.facts}>
-          <View style={styles.badges}>
-            {start && finish && controls.length > 0 && (
-              <Badge
-                label={describeCourse({ type, ...summariseLayout({ start, finish, controls }) })}
-              />
-            )}
-            {map?.status === 'processing' && (
-              <Badge
-                tone="info"
-                label={t('editor.map.preparing', { percent: Math.round(map.progress * 100) })}
-              />
-            )}
-            {map?.status === 'failed' && <Badge tone="danger" label={t('editor.map.failed')} />}
-          </View>
-          {placing && offersMap && !compact && (
-            <Button
-              look="secondary"
-              icon="layers-outline"
-              label={t('editor.map.add')}
-              style={styles.offer}
-              onPress={onChooseMap}
-            />
-          )}
-        </Row>
-      </View>
+      <MapOverlay
+        {...{ course, map, compact }}
+        onChooseMap={placing && onChooseMap}
+        onFound={(at) => handle.current?.centreOn(at)}
+      />
     </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
-  top: {
-    position: 'absolute',
-    top: space.sm,
-    left: space.sm,
-    right: space.sm,
-    gap: space.sm,
-    pointerEvents: 'box-none',
-  },
-  facts: { alignItems: 'flex-start', justifyContent: 'space-between', pointerEvents: 'box-none' },
-  badges: { flex: 1, alignItems: 'flex-start', gap: space.xs, pointerEvents: 'none' },
-  offer: {
-    minHeight: 44,
-    borderRadius: radius.pill,
-    backgroundColor: colors.surface,
-    boxShadow: colors.shadow,
-  },
   sight: {
     position: 'absolute',
     left: 0,
@@ -176,4 +117,4 @@ const useStyles = themedStyles((colors) => ({
   hair: { position: 'absolute', backgroundColor: PALETTES.light.text },
   across: { width: 18, height: 1.5 },
   upright: { width: 1.5, height: 18 },
-}));
+});

@@ -11,13 +11,16 @@ import { useUndoKeys } from '../../hooks/useUndoKeys';
 import type { Editor } from '../../services/editing/createEditor';
 import { space, themedStyles, useIsDesk } from '../../theme';
 import { ControlList } from './ControlList';
-import { EditorFooter, EditorHeaderButtons, UnsavedStrip } from './EditorChrome';
+import { EditorFooter } from './EditorFooter';
+import { EditorHeaderButtons } from './EditorHeaderButtons';
 import { EditorMap } from './EditorMap';
 import { EditorTabs, tabOfField, type EditorTab } from './EditorTabs';
 import { GuideBar } from './GuideBar';
 import { MapSheet } from './MapSheet';
 import { PointSheet } from './PointSheet';
+import { SettingsFacts } from './SettingsFacts';
 import { SettingsForm } from './SettingsForm';
+import { UnsavedStrip } from './UnsavedStrip';
 import { useEditorCommands } from './useEditorCommands';
 import { ADDING, usePlacing } from './usePlacing';
 
@@ -64,9 +67,7 @@ export function EditorWorkspace({ editor, saved, openAt }: EditorWorkspaceProps)
     [editor, tools],
   );
 
-  const tabs = (['map', 'controls', 'settings'] as const).filter(
-    (each) => (each !== 'map' || !isDesk) && (each !== 'settings' || placing),
-  );
+  const tabs: EditorTab[] = isDesk ? ['controls', 'settings'] : ['map', 'controls', 'settings'];
   const tab = tabs.includes(chosenTab) ? chosenTab : tabs[0]!;
   const tabBar = (
     <EditorTabs
@@ -81,12 +82,16 @@ export function EditorWorkspace({ editor, saved, openAt }: EditorWorkspaceProps)
   );
   const settings = tab === 'settings' && (
     <View style={isDesk ? styles.settings : [StyleSheet.absoluteFill, styles.settings]}>
-      <SettingsForm
-        {...{ course, problems, warnings }}
-        mapName={map?.name}
-        onEdit={editor.edit}
-        onChooseMap={() => setSheet('map')}
-      />
+      {placing ? (
+        <SettingsForm
+          {...{ course, problems }}
+          mapName={map?.name}
+          onEdit={editor.edit}
+          onChooseMap={() => setSheet('map')}
+        />
+      ) : (
+        <SettingsFacts course={course} mapName={map?.name} />
+      )}
     </View>
   );
   const isMapCovered = !isDesk && tab === 'settings';

@@ -97,7 +97,7 @@ function Tools({
   return (
     <>
       <View style={styles.text}>
-        {isControl && (
+        {isControl && course.type === 'standard' && (
           <AppText variant="caption" ink="muted" numberOfLines={1}>
             {t('editor.number', { seq: target + 1 })}
           </AppText>
@@ -110,7 +110,8 @@ function Tools({
       {tool('move', 'move-outline', () => placing.setMode({ kind: 'move', target }))}
       {isControl ? (
         <>
-          {tool('insert', 'git-commit-outline', () => placing.setMode({ kind: 'insert', target }))}
+          {course.type === 'standard' &&
+            tool('insert', 'git-commit-outline', () => placing.setMode({ kind: 'insert', target }))}
           {canRevisit(course, target) &&
             tool('revisit', 'repeat-outline', () => placing.revisit(target))}
           {tool('delete', 'trash-outline', () => placing.remove(target))}
@@ -120,6 +121,7 @@ function Tools({
           placing.setMode({ kind: 'move', target: 'finish' }),
         )
       ) : (
+        target === 'finish' &&
         tool('joinFinish', 'flag-outline', () => placing.move('finish', course.start!))
       )}
     </>

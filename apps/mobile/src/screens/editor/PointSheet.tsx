@@ -40,7 +40,7 @@ export function PointSheet({ course, target, onDone, onClose }: PointSheetProps)
         <Row style={styles.numbers}>
           {numberField('code', 3)}
           {course.type === 'rogaining' && numberField('points', 4)}
-          {numberField('order', 3)}
+          {course.type === 'standard' && numberField('order', 3)}
         </Row>
       )}
       <FormTextField

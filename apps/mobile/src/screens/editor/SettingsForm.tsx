@@ -1,55 +1,23 @@
-import { PUNCH_METHODS, type CourseWarning } from '@orienteering/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  CourseNumberField,
-  CourseFields,
-  type CourseFieldsProps,
-} from '../../components/courseFields/CourseFields';
-import { Card, Chips, FieldFrame, ListRow, Notice, PageScroll, Row } from '../../components/kit';
-import { describeWarning } from './wording';
+import { CourseFields, type CourseFieldsProps } from '../../components/courseFields/CourseFields';
+import { PunchFields } from '../../components/courseFields/PunchFields';
+import { Card, ListRow, Notice, PageScroll } from '../../components/kit';
 
 interface SettingsFormProps extends CourseFieldsProps {
-  warnings: CourseWarning[];
   mapName: string | undefined;
   onChooseMap: () => void;
 }
 
-export function SettingsForm({
-  warnings,
-  mapName,
-  onChooseMap,
-  ...fields
-}: SettingsFormProps): ReactElement {
-  const { course, problems, onEdit } = fields;
+export function SettingsForm({ mapName, onChooseMap, ...fields }: SettingsFormProps): ReactElement {
   const { t } = useTranslation();
-  const smallRadius = warnings.find(({ kind }) => kind === 'smallRadius');
   return (
     <PageScroll>
       <Card>
         <CourseFields {...fields} />
       </Card>
       <Card>
-        <FieldFrame
-          label={t('editor.fields.punchMethod')}
-          hint={t(`editor.methodHint.${course.punchMethod}`)}
-        >
-          <Chips
-            label={t('editor.fields.punchMethod')}
-            options={PUNCH_METHODS.map((value) => ({
-              value,
-              label: t(`common.punchMethod.${value}`),
-            }))}
-            value={course.punchMethod}
-            onChange={(punchMethod) => onEdit((current) => ({ ...current, punchMethod }))}
-          />
-        </FieldFrame>
-        <Row>
-          <CourseNumberField name="punchRadiusM" {...fields} />
-        </Row>
-        {smallRadius && !problems.punchRadiusM && (
-          <Notice tone="warning" message={describeWarning(smallRadius)} />
-        )}
+        <PunchFields {...fields} />
       </Card>
       <Card>
         <ListRow
@@ -58,7 +26,7 @@ export function SettingsForm({
           detail={mapName ?? t('editor.map.none')}
           onPress={onChooseMap}
         />
-        {!!problems.mapId && <Notice tone="danger" message={problems.mapId} />}
+        {!!fields.problems.mapId && <Notice tone="danger" message={fields.problems.mapId} />}
       </Card>
     </PageScroll>
   );

@@ -10,8 +10,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { api } from '../../services/api';
 import { documentsOf } from '../../services/documents';
 import { createEditor, type Editor } from '../../services/editing/createEditor';
+import { showMenu } from '../courses/showMenu';
 import { useCourseActions } from '../courses/useCourseActions';
-import { useMenu } from '../courses/useCourseMenu';
+import { useManageEvents } from '../courses/useManageEvents';
 import { useSaving, type Saving } from './useSaving';
 
 export interface EditorCommands extends Omit<Saving, 'save'> {
@@ -19,6 +20,8 @@ export interface EditorCommands extends Omit<Saving, 'save'> {
   publish(): Promise<void>;
   duplicate(): Promise<void>;
   restore(): void;
+  /** False while the course has no event. */
+  manage: false | (() => Promise<void>);
   showMenu(): void;
 }
 
@@ -32,7 +35,7 @@ export function useEditorCommands(
   const navigation = useNavigation<ScreenProps<'CourseEditor'>['navigation']>();
   const documents = documentsOf(useAccount().id);
   const actions = useCourseActions();
-  const showMenu = useMenu();
+  const manage = useManageEvents()(editor.id);
   const params = { courseId: editor.id };
   const saveCopy = useAction((copy: Editor) => copy.save());
 
@@ -96,9 +99,12 @@ export function useEditorCommands(
     },
     publish: saveAndOpen('Publish'),
     duplicate,
+    manage,
     restore: () => saved && actions.restore(saved),
     showMenu: () =>
       showMenu(editor.get().history.present.name, '', {
+        manage,
+        publishAgain: saved?.status === 'published' && saved.locked && saveAndOpen('Publish'),
         testRun: saveAndOpen('TestRun'),
         qrSheet: saveAndOpen('QrSheet'),
         duplicate: !!saved && duplicate,

@@ -1,5 +1,6 @@
 import {
   addControl,
+  changePlace,
   isFull,
   LIMITS,
   movePoint,
@@ -29,6 +30,7 @@ export interface Placing {
   move(target: EditTarget, to: LatLng): void;
   revisit(index: number): void;
   reorder(from: number, to: number): void;
+  score(index: number, points: number): void;
   remove(index: number): void;
   undo(): void;
   redo(): void;
@@ -48,6 +50,7 @@ function createPlacing(editor: Editor, setMode: Placing['setMode']): Placing {
     move,
     place(mode, at) {
       if (!course().start) return move('start', at);
+      if (mode.kind === 'selected') return setMode(ADDING);
       if (mode.kind === 'move') return move(mode.target, at);
       if (isFull(course())) {
         return showToast(i18n.t('editor.full', { most: LIMITS.controlsPerCourse }), 'warning');
@@ -57,6 +60,7 @@ function createPlacing(editor: Editor, setMode: Placing['setMode']): Placing {
     },
     revisit: (index) => edit((current) => revisitControl(current, randomUUID(), index)),
     reorder: (from, to) => edit((current) => reorderControl(current, from, to)),
+    score: (index, points) => editor.edit((current) => changePlace(current, index, { points })),
     remove(index) {
       const before = course().controls.length;
       edit((current) => removeControl(current, index));

@@ -1,11 +1,12 @@
 import { courseDraftSchema, courseProblems, LIMITS } from '@orienteering/core';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useIsMutating } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CourseFields } from '../../components/courseFields/CourseFields';
-import { MAP_UPLOADS, MapChooser } from '../../components/courseFields/MapChooser';
+import { MapChooser } from '../../components/courseFields/MapChooser';
+import { PunchFields } from '../../components/courseFields/PunchFields';
+import { useIsUploadingMap } from '../../components/courseFields/useMapUpload';
 import { covers, useOwnMaps } from '../../components/courseFields/useOwnMaps';
 import {
   AppText,
@@ -23,9 +24,11 @@ import { useAction } from '../../hooks/useApi';
 import { openUpgrade } from '../../navigation/navigationRef';
 import type { ScreenProps } from '../../navigation/routes';
 import { api } from '../../services/api';
+import { createImport } from '../../services/editing/createImport';
 import { space } from '../../theme';
 import { CandidateCard } from './CandidateCard';
-import type { Candidate, ImportPreview } from './readCandidates';
+import type { ImportPreview } from './readCandidates';
+import { useCandidates } from './useCandidates';
 
 interface CandidateListProps {
   preview: ImportPreview;
@@ -38,19 +41,19 @@ export function CandidateList({ preview, onPickAnother }: CandidateListProps): R
   const isPremium = useIsPremium();
   // In a browser the sheet would cover Upgrade, which a course type can open.
   const isFocused = useIsFocused();
-  const [candidates, setCandidates] = useState(preview.candidates);
+  const { candidates, chosen, choose, toggle, edit } = useCandidates(preview.candidates);
   const start = preview.candidates[0]!.course.start!;
   const fittingMap = useOwnMaps().data?.maps.find((map) => covers(map, start));
   const [mapId = fittingMap?.id ?? null, setMapId] = useState<string | null>();
-  const isUploading = useIsMutating(MAP_UPLOADS) > 0;
+  const isUploading = useIsUploadingMap();
   const [editedId, setEditedId] = useState<string | null>(null);
-  const chosen = candidates.filter((each) => each.chosen);
   const edited = candidates.find(({ id }) => id === editedId);
-  const changeEach = (change: (candidate: Candidate) => Partial<Candidate> | false): void =>
-    setCandidates((all) => all.map((each) => ({ ...each, ...change(each) })));
+  const [importCourses] = useState(() => createImport(api));
+  const sample = candidates[0]!.course;
+  const sampleProblems = courseProblems(sample);
 
-  const save = useAction(api.importCourses, {
-    onSuccess({ ids }) {
+  const save = useAction(importCourses, {
+    onSuccess(ids) {
       showToast(t('importing.done', { count: ids.length }));
       if (ids.length === 1) navigation.replace('CourseEditor', { courseId: ids[0] });
       else navigation.popTo('Home', { screen: 'MyCourses' });
@@ -58,6 +61,7 @@ export function CandidateList({ preview, onPickAnother }: CandidateListProps): R
   });
 
   function submit(): void {
+    if (sampleProblems.punchRadiusM) return showToast(t('importing.badRadius'), 'danger');
     const faulty = chosen.find(({ course }) => !courseDraftSchema.safeParse(course).success);
     if (faulty) return setEditedId(faulty.id);
     const courses = chosen.map(({ id, course }) => ({
@@ -65,7 +69,7 @@ export function CandidateList({ preview, onPickAnother }: CandidateListProps): R
       id,
       mapId,
     }));
-    save.mutate({ body: { courses } });
+    save.mutate(courses);
   }
 
   const header = (
@@ -90,10 +94,28 @@ export function CandidateList({ preview, onPickAnother }: CandidateListProps): R
           <Button
             look="plain"
             label={t(chosen.length < candidates.length ? 'importing.all' : 'importing.none')}
-            onPress={() => changeEach(() => ({ chosen: chosen.length < candidates.length }))}
+            onPress={() =>
+              choose(chosen.length < candidates.length ? candidates.map(({ id }) => id) : [])
+            }
           />
         )}
       </Row>
+    </View>
+  );
+  const footer = (
+    <View style={styles.stack}>
+      {candidates.length > 1 && !isPremium && (
+        <Notice icon="diamond-outline" message={t('importing.oneOnly')}>
+          <Button
+            look="outline"
+            label={t('importing.upgrade')}
+            onPress={() => openUpgrade('moreCourses')}
+          />
+        </Notice>
+      )}
+      <Card title={t('importing.punching', { count: candidates.length })}>
+        <PunchFields course={sample} problems={sampleProblems} onEdit={(change) => edit(change)} />
+      </Card>
     </View>
   );
   const isTooMany = chosen.length > LIMITS.coursesPerImport;
@@ -119,26 +141,12 @@ export function CandidateList({ preview, onPickAnother }: CandidateListProps): R
           data={candidates}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={header}
-          ListFooterComponent={
-            candidates.length > 1 && !isPremium ? (
-              <Notice icon="diamond-outline" message={t('importing.oneOnly')}>
-                <Button
-                  look="outline"
-                  label={t('importing.upgrade')}
-                  onPress={() => openUpgrade('moreCourses')}
-                />
-              </Notice>
-            ) : null
-          }
+          ListFooterComponent={footer}
           renderItem={({ item }) => (
             <CandidateCard
               course={item.course}
-              chosen={item.chosen}
-              onToggle={() =>
-                changeEach((each) => ({
-                  chosen: each.id === item.id ? !each.chosen : each.chosen && isPremium,
-                }))
-              }
+              chosen={chosen.includes(item)}
+              onToggle={() => toggle(item.id)}
               onEdit={() => setEditedId(item.id)}
             />
           )}
@@ -149,9 +157,7 @@ export function CandidateList({ preview, onPickAnother }: CandidateListProps): R
           <CourseFields
             course={edited.course}
             problems={courseProblems(edited.course)}
-            onEdit={(change) =>
-              changeEach(({ id, course }) => id === edited.id && { course: change(course) })
-            }
+            onEdit={(change) => edit(change, edited.id)}
           />
           <Button label={t('common.done')} onPress={() => setEditedId(null)} />
         </Sheet>

@@ -1,8 +1,7 @@
-import { LIMITS } from '@orienteering/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, Card, EmptyState, ListRow, Notice, Page, PageScroll } from '../../components/kit';
-import { useIsPremium } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useApi';
 import { describeError } from '../../utils/format';
 import { CandidateList } from './CandidateList';
@@ -12,9 +11,8 @@ const FORMATS = ['iof', 'kml', 'gpx'] as const;
 
 export function ImportCoursesScreen(): ReactElement {
   const { t } = useTranslation();
-  const mostAtOnce = useIsPremium() ? LIMITS.coursesPerImport : 1;
   const [preview, setPreview] = useState<ImportPreview | null>(null);
-  const read = useAction(() => readCandidates(mostAtOnce), {
+  const read = useAction(readCandidates, {
     onSuccess: (next) => setPreview((current) => next ?? current),
     onError: () => setPreview(null),
   });
@@ -48,11 +46,13 @@ export function ImportCoursesScreen(): ReactElement {
             message={describeError(read.error)}
           />
         )}
-        <EmptyState
-          icon="document-text-outline"
-          title={t('importing.intro')}
-          message={t('importing.introDetail')}
-        />
+        <View>
+          <EmptyState
+            icon="document-text-outline"
+            title={t('importing.intro')}
+            message={t('importing.introDetail')}
+          />
+        </View>
         <Card>
           {FORMATS.map((format) => (
             <ListRow

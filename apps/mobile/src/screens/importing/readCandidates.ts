@@ -7,7 +7,6 @@ import { pickFile } from '../../services/pickFile';
 export interface Candidate {
   id: string;
   course: WorkingCourse;
-  chosen: boolean;
 }
 
 export interface ImportPreview {
@@ -16,15 +15,14 @@ export interface ImportPreview {
   candidates: Candidate[];
 }
 
-/** Asks for a file and reads it, choosing as many courses as may be imported at once. */
-export async function readCandidates(mostAtOnce: number): Promise<ImportPreview | null> {
+/** Asks for a file and reads it. Null when the user backs out. */
+export async function readCandidates(): Promise<ImportPreview | null> {
   const file = await pickFile(LIMITS.courseFileBytes);
   if (!file) return null;
   const { courses, notes } = readCourseFile(file.bytes, file.name);
-  const candidates = courses.map((course, index) => ({
+  const candidates = courses.map((course) => ({
     id: randomUUID(),
     course: { ...course, controls: course.controls.map((each) => ({ ...each, id: randomUUID() })) },
-    chosen: index < mostAtOnce,
   }));
   return { fileName: file.name, notes, candidates };
 }

@@ -2,17 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '../../components/kit';
-import { useApiQuery } from '../../hooks/useApi';
-import { useWindowStates } from '../../hooks/useWindowStates';
 import { formatMoment } from '../../utils/format';
+import { useOpenEvents } from './useOpenEvents';
 
 /** Names the event that fills the free plan, before the server has to refuse a second. */
 export function FreePlanNotice(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const own = (useApiQuery('listEvents', {}).data?.events ?? []).filter(({ isOwner }) => isOwner);
-  const states = useWindowStates(own);
-  const open = own.find((_, index) => states[index] !== 'closed');
+  const [open] = useOpenEvents();
   if (!open) return null;
   return (
     <Notice

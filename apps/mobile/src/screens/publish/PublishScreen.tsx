@@ -24,11 +24,13 @@ import { useAction, useApiQuery } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/routes';
 import { api } from '../../services/api';
 import { serverNow } from '../../services/api/serverClock';
+import { publishCourse } from '../../services/editing/publishCourse';
 import { showOnForm } from '../../utils/formErrors';
-import { describeCourse } from '../courses/describeCourse';
+import { describeCourse, describePunching } from '../courses/describeCourse';
 import { keepEvent } from '../events/useEnterEvent';
 import { FreePlanNotice } from './FreePlanNotice';
 import { LiveSwitch } from './LiveSwitch';
+import { useOpenEvents } from './useOpenEvents';
 import { useSettingsForm } from './useSettingsForm';
 import { WindowFields } from './WindowFields';
 import { windowPresets } from './windowPresets';
@@ -54,9 +56,10 @@ function PublishForm({ course, navigation }: { course: Course } & Pick<Props, 'n
   // One id for every try, so that a reply lost on the way cannot leave two events.
   const [id] = useState(randomUUID);
   const [openedAt] = useState(serverNow);
+  const sibling = useOpenEvents().find(({ courseId }) => courseId !== course.id);
   const publish = useAction(
     (settings: EventSettings) =>
-      api.publishEvent({ body: { ...settings, id, courseId: course.id } }).then(keepEvent),
+      publishCourse(api, { id, courseId: course.id }, settings).then(keepEvent),
     { onError: undefined },
   );
   const form = useSettingsForm(
@@ -98,11 +101,12 @@ function PublishForm({ course, navigation }: { course: Course } & Pick<Props, 'n
             <View style={styles.courseText}>
               <AppText variant="heading">{course.name}</AppText>
               <AppText ink="muted">{describeCourse({ ...layout, type: course.type })}</AppText>
+              <AppText ink="muted">{describePunching(course)}</AppText>
             </View>
           </Row>
           <FormTextField control={form.control} name="name" label={t('publish.name')} />
         </Card>
-        <WindowFields form={form} openedAt={openedAt} />
+        <WindowFields {...{ form, openedAt, sibling }} />
         <Card>
           <Controller
             control={form.control}

@@ -1,4 +1,4 @@
-import { instantSchema } from '@orienteering/core';
+import { instantSchema, type EventSummary } from '@orienteering/core';
 import { formatDistanceStrict } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -14,17 +14,30 @@ interface WindowFieldsProps {
   form: SettingsForm;
   /** When the form was opened, which the presets count from. */
   openedAt: number;
+  /** An event on another course whose window is on offer, since a club day has several. */
+  sibling?: EventSummary;
 }
 
-export function WindowFields({ form, openedAt }: WindowFieldsProps): ReactElement {
+export function WindowFields({ form, openedAt, sibling }: WindowFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   const [opensAt, closesAt] = useWatch({ control, name: ['opensAt', 'closesAt'] });
   const { errors, isSubmitted } = useFormState({ control });
-  const presets = windowPresets(openedAt);
-  const [picked, setPicked] = useState<PresetName>('week');
+  const presets = [
+    ...Object.entries(windowPresets(openedAt)).map(([value, window]) => ({
+      value,
+      label: t(`publish.presets.${value as PresetName}`),
+      window,
+    })),
+    ...(sibling
+      ? [{ value: 'sibling', label: t('publish.sameAs', { name: sibling.name }), window: sibling }]
+      : []),
+  ];
+  const windowOf = (name: string) => presets.find(({ value }) => value === name)?.window;
+  const [picked, setPicked] = useState('week');
   const isWindow = isInstant(opensAt) && closesAt > opensAt;
-  const isAsPicked = presets[picked].opensAt === opensAt && presets[picked].closesAt === closesAt;
+  const isAsPicked =
+    windowOf(picked)?.opensAt === opensAt && windowOf(picked)?.closesAt === closesAt;
 
   function setWindow(opens: number, closes: number): void {
     form.setValue('opensAt', opens, { shouldDirty: true });
@@ -41,16 +54,14 @@ export function WindowFields({ form, openedAt }: WindowFieldsProps): ReactElemen
 
   return (
     <Card title={t('publish.window')}>
-      <Chips<PresetName | null>
+      <Chips
         label={t('publish.window')}
-        options={(Object.keys(presets) as PresetName[]).map((value) => ({
-          value,
-          label: t(`publish.presets.${value}`),
-        }))}
-        value={isAsPicked ? picked : null}
+        options={presets}
+        value={isAsPicked ? picked : ''}
         onChange={(name) => {
-          setPicked(name!);
-          setWindow(presets[name!].opensAt, presets[name!].closesAt);
+          const window = windowOf(name)!;
+          setPicked(name);
+          setWindow(window.opensAt, window.closesAt);
         }}
       />
       <DateTimeField
