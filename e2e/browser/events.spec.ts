@@ -50,7 +50,7 @@ test('one user sets and publishes a course; another joins, races it and is in th
   await button(runner, 'View results').click();
   await expect(button(runner, /^1 Visitor You \d+:\d\d/)).toBeVisible();
 
-  await button(organiser, 'Open event').click();
+  await button(organiser, 'Event page').click();
   await button(organiser, 'Results').click();
   await organiser.getByRole('radio', { name: 'Splits' }).click();
   await expect(button(organiser, /^1 Visitor \d+:\d\d.* 1 ★ .* 2 ★ .* Finish ★/)).toBeVisible();

@@ -3,7 +3,8 @@ import { resultsToCsv } from '@orienteering/core/formats';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { askToConfirm, Card, ListRow, showToast } from '../../components/kit';
+import { askToConfirm, Button, Card, ListRow, Row, showToast } from '../../components/kit';
+import { usePremiumGate } from '../../hooks/useAccount';
 import { useAction } from '../../hooks/useApi';
 import { useWindowState } from '../../hooks/useWindowStates';
 import { api } from '../../services/api';
@@ -51,6 +52,7 @@ export function EventTools({ event }: { event: RaceEvent }): ReactElement {
   const navigation = useNavigation();
   const { id: eventId, courseId } = event;
   const isClosed = useWindowState(event) === 'closed';
+  const gate = usePremiumGate();
   const change = useAction(changeEvent);
   const exportResults = useAction(async () => {
     const { results } = await api.getResults({ params: { id: eventId } });
@@ -64,6 +66,24 @@ export function EventTools({ event }: { event: RaceEvent }): ReactElement {
 
   return (
     <>
+      <Row>
+        <Button
+          grow={1}
+          look="outline"
+          icon="podium-outline"
+          label={t('manage.results')}
+          onPress={() => navigation.navigate('Results', { eventId })}
+        />
+        {event.liveEnabled && (
+          <Button
+            grow={1}
+            look="outline"
+            icon="radio-outline"
+            label={t('manage.liveMap')}
+            onPress={() => gate('live', () => navigation.navigate('LiveMap', { eventId }))}
+          />
+        )}
+      </Row>
       <Card>
         <ListRow
           icon="calendar-outline"

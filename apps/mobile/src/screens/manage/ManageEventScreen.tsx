@@ -8,25 +8,28 @@ import {
   Button,
   Chips,
   EmptyState,
-  Notice,
   Page,
   PageList,
   QueryState,
   Row,
+  SearchField,
 } from '../../components/kit';
 import { useApiQuery } from '../../hooks/useApi';
 import { useWindowState } from '../../hooks/useWindowStates';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
+import { matching } from '../../utils/search';
 import { WindowBadge } from '../events/EventFacts';
 import { WithEvent } from '../events/WithEvent';
 import { EventTools } from './EventTools';
 import { groupOf, peopleRows } from './groupPeople';
 import { InviteCard } from './InviteCard';
 import { PersonRow } from './PersonRow';
+import { ReviewRequests } from './ReviewRequests';
 import { useInvitation } from './useInvitation';
 
 const REFRESH_MS = 10_000;
+const SEARCH_FROM_COUNT = 10;
 
 export function ManageEventScreen({ route }: ScreenProps<'ManageEvent'>): ReactElement {
   const { t } = useTranslation();
@@ -43,14 +46,18 @@ function Management({ event }: { event: RaceEvent }): ReactElement {
   const state = useWindowState(event);
   const { link, share } = useInvitation(event);
   const [showsPeople, setShowsPeople] = useState(false);
+  const [search, setSearch] = useState('');
   const query = useApiQuery(
     'listEventPeople',
     { params: { id: event.id } },
-    { refetchInterval: useIsFocused() && REFRESH_MS },
+    { enabled: useIsFocused(), refetchInterval: REFRESH_MS },
   );
   const people = query.data?.people;
-  const rows = useMemo(() => peopleRows(people ?? []), [people]);
-  const reviewCount = people?.filter((person) => groupOf(person) === 'review').length ?? 0;
+  const rows = useMemo(
+    () => peopleRows(matching(people ?? [], search, ({ displayName }) => displayName)),
+    [people, search],
+  );
+  const requests = people?.filter((person) => groupOf(person) === 'review') ?? [];
   const peopleLabel = people?.length
     ? t('manage.peopleTabCounted', { total: people.length })
     : t('manage.peopleTab');
@@ -72,24 +79,24 @@ function Management({ event }: { event: RaceEvent }): ReactElement {
         value={showsPeople}
         onChange={setShowsPeople}
       />
-      {!showsPeople && reviewCount > 0 && (
-        <Notice tone="warning" message={t('manage.reviews', { count: reviewCount })}>
-          <Button
-            look="outline"
-            label={t('manage.seeReviews')}
-            onPress={() => setShowsPeople(true)}
-          />
-        </Notice>
+      {showsPeople ? (
+        ((people?.length ?? 0) >= SEARCH_FROM_COUNT || !!search) && (
+          <SearchField label={t('manage.people.search')} value={search} onChangeText={setSearch} />
+        )
+      ) : (
+        <>
+          <ReviewRequests requests={requests} onShowAll={() => setShowsPeople(true)} />
+          <InviteCard code={event.code} link={link} />
+          <EventTools event={event} />
+        </>
       )}
-      {!showsPeople && <InviteCard code={event.code} link={link} />}
-      {!showsPeople && <EventTools event={event} />}
     </View>
   );
   const nobody = people ? (
     <EmptyState
       icon="people-outline"
-      title={t('manage.people.emptyTitle')}
-      message={t('manage.people.emptyMessage')}
+      title={t(people.length ? 'manage.people.noMatch' : 'manage.people.emptyTitle')}
+      message={t(people.length ? 'courses.noMatchAdvice' : 'manage.people.emptyMessage')}
     />
   ) : (
     <QueryState query={query} />
@@ -103,7 +110,7 @@ function Management({ event }: { event: RaceEvent }): ReactElement {
           <Button
             grow={2}
             look="secondary"
-            label={t('manage.openEvent')}
+            label={t('manage.eventPage')}
             onPress={() => navigation.navigate('Event', { eventId: event.id }, { pop: true })}
           />
           <Button grow={3} icon="share-outline" label={t('manage.invite.share')} onPress={share} />

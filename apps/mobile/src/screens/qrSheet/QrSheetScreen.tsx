@@ -60,7 +60,7 @@ function CodeList({ course }: { course: Course }): ReactElement {
             <Notice
               tone="warning"
               title={t('qrSheet.gpsOnlyTitle')}
-              message={t('qrSheet.gpsOnly')}
+              message={t(course.locked ? 'qrSheet.gpsOnlyLocked' : 'qrSheet.gpsOnly')}
             />
           ) : (
             <Notice message={t('qrSheet.advice')} />

@@ -35,19 +35,21 @@ export function ReviewScreen({ route, navigation }: ScreenProps<'Review'>): Reac
     );
   }
 
-  const footer = run.reviewRequested && (
+  const footer = run.reviewRequested ? (
     <Button
       label={t('review.dismiss')}
       look="secondary"
       busy={dismiss.isPending}
       onPress={() => dismiss.mutate()}
     />
+  ) : (
+    <Button label={t('common.done')} onPress={navigation.goBack} />
   );
   return (
     <Page title={t('review.titleFor', { name: run.displayName })} footer={footer}>
       <MapLayout
         fixedPanel
-        aboveFooter={run.reviewRequested}
+        aboveFooter
         map={<RunMap ref={map} {...run} {...{ track, nearMisses }} />}
       >
         <ReviewPanel
