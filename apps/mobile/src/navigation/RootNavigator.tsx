@@ -34,6 +34,9 @@ import type { StackParams } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+// From iOS 26 a swipe anywhere goes back, also one meant for a slider or a map. The edge is enough.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -52,7 +55,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       }}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {signedIn ? (
           <Stack.Group navigationKey={user.id}>
             <Stack.Screen name="Home" component={HomeTabs} />

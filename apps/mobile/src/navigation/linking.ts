@@ -1,11 +1,13 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import { SERVER_URL } from '../config/serverUrl';
+import { Linking } from 'react-native';
 import type { StackParams } from './routes';
 
 /** The server answers these paths with the app, so none may be a path of the API. */
 export const linking: LinkingOptions<StackParams> = {
-  prefixes: [createURL('/'), SERVER_URL],
+  prefixes: [createURL('/')],
+  // By default the link is dropped after 150 ms, which a phone's cold start can outlast.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Home',
     screens: {

@@ -5,16 +5,11 @@ import { View } from 'react-native';
 export const Marker = 'Marker';
 export const Circle = 'Circle';
 export const Polyline = 'Polyline';
-export const Polygon = 'Polygon';
 export const UrlTile = 'UrlTile';
-export const LocalTile = 'LocalTile';
-export const Overlay = 'Overlay';
 
 export default class MapView extends Component<{ children?: ReactNode }> {
   animateCamera = jest.fn();
   animateToRegion = jest.fn();
-  fitToCoordinates = jest.fn();
-  setCamera = jest.fn();
 
   override render(): ReactElement {
     return <View testID="native-map" {...this.props} />;

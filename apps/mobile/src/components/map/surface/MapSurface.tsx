@@ -1,6 +1,9 @@
-import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import MapView from 'react-native-maps';
+import { useIsCovered } from '../../../navigation/useIsCovered';
+import type { Camera } from '../scene/camera';
 import { inOrderOfArrival } from './phone/arrivalOrder';
 import { cameraOf, fromCoordinate, regionOf, toCoordinate } from './phone/coordinates';
 import { NativeShape, nativeKey } from './phone/NativeShape';
@@ -12,7 +15,7 @@ export const SURFACE = { hasPlatformMap: true, hasMouse: false };
 
 const GLIDE_MS = 300;
 
-export function MapSurface({ ref, ...props }: SurfaceProps): ReactElement {
+export function MapSurface({ ref, ...props }: SurfaceProps): ReactElement | null {
   const { camera, size, ground, scene, still } = props;
   const map = useRef<MapView>(null);
   const [initialRegion] = useState(() => regionOf(camera, size));
@@ -25,14 +28,26 @@ export function MapSurface({ ref, ...props }: SurfaceProps): ReactElement {
     if (waitingMove.current === 'ready') command();
     else waitingMove.current = command;
   };
+  const moveTo = (target: Camera, animated: boolean): void =>
+    move(() => map.current?.animateToRegion(regionOf(target, size), animated ? GLIDE_MS : 0));
   useImperativeHandle(ref, () => ({
-    moveTo: (target, animated) =>
-      move(() => map.current?.animateToRegion(regionOf(target, size), animated ? GLIDE_MS : 0)),
+    moveTo,
     panTo: (centre) =>
       move(() =>
         map.current?.animateCamera({ center: toCoordinate(centre) }, { duration: GLIDE_MS }),
       ),
   }));
+
+  // Under another screen, Android's map loses track of its shapes: one that is removed meanwhile
+  // comes back for good. So the map is made anew, at the same place, when its screen returns.
+  const isPutAway = useIsCovered() && Platform.OS === 'android';
+  const keepPlace = useEffectEvent(() => {
+    if (waitingMove.current !== 'ready') return;
+    waitingMove.current = null;
+    moveTo(camera, false);
+  });
+  useEffect(() => void (isPutAway && keepPlace()), [isPutAway]);
+  if (isPutAway) return null;
 
   const shapes = arrange([
     ...scene.grid,

@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, Platform, View } from 'react-native';
 import { Circle, Marker, Polyline, type MapMarkerProps } from 'react-native-maps';
 import Svg, { Text } from 'react-native-svg';
 import { font, MAP_COLORS, TOUCH_TARGET } from '../../../../theme';
@@ -25,6 +25,9 @@ export function nativeKey(shape: Shape): string {
 function faded(hexColor: string, opacity = 1): string {
   return opacity === 1 ? hexColor : hexColor + Math.round(opacity * 255).toString(16);
 }
+
+/** Android measures a circle's line in the screen's pixels, and every other line in points. */
+const CIRCLE_LINE_SCALE = Platform.OS === 'android' ? PixelRatio.get() : 1;
 
 const CENTRED = { x: 0.5, y: 0.5 };
 
@@ -121,11 +124,12 @@ function draw(props: NativeShapeProps): ReactElement {
   if (shape.kind !== 'line' && shape.kind !== 'ring') return drawMarker(shape, props);
 
   const opacity = shape.kind === 'line' ? shape.opacity : 1;
-  const casing = {
-    strokeColor: faded(MAP_COLORS.casing, opacity),
-    strokeWidth: shape.widthPx + CASING_PX,
-  };
-  const stroke = { strokeColor: faded(shape.color, opacity), strokeWidth: shape.widthPx };
+  const pen = (color: string, widthPx: number) => ({
+    strokeColor: faded(color, opacity),
+    strokeWidth: widthPx * (shape.kind === 'ring' ? CIRCLE_LINE_SCALE : 1),
+  });
+  const casing = pen(MAP_COLORS.casing, shape.widthPx + CASING_PX);
+  const stroke = pen(shape.color, shape.widthPx);
   if (shape.kind === 'line') {
     const line = { coordinates: shape.path.map(toCoordinate), lineJoin: 'round' } as const;
     return (
