@@ -21,6 +21,8 @@ const config: ExpoConfig = {
     bundleIdentifier: process.env.IOS_BUNDLE_ID || EXAMPLE_ID,
     supportsTablet: true,
     infoPlist: {
+      // Lets a locked phone sound its punches.
+      UIBackgroundModes: ['audio'],
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: isDevelopment,
         // Where this key is present, iOS ignores the one above.
@@ -37,8 +39,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochromeIcon.png',
       backgroundColor: '#047857',
     },
-    // expo-task-manager schedules persisted jobs. Without this, the first fix crashes the app.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED', 'android.permission.VIBRATE'],
+    permissions: [
+      // expo-task-manager schedules persisted jobs. Without this, the first fix crashes the app.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.VIBRATE',
+    ],
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -62,7 +68,8 @@ const config: ExpoConfig = {
     ],
     [
       'expo-audio',
-      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+      // On Android, background playback adds a media service that only a music player may declare.
+      { enableBackgroundPlayback: false, microphonePermission: false, recordAudioAndroid: false },
     ],
     [
       'expo-camera',

@@ -160,14 +160,14 @@ test('after a kill, the task alone picks the race up and finishes it', async () 
   expect(reborn.spoken()).toEqual(['Control 3', 'Finished in 3 minutes 17 seconds']);
 });
 
-test('the task does not wait for an upload that hangs', async () => {
+test('the task waits for no upload, since Android rations its time', async () => {
   const { app, fake, startedAt } = await startRace();
   fake.switches.latencyMs = 60_000;
   await jest.advanceTimersByTimeAsync(60_000);
   const returned = jest.fn();
 
   void app.deliverToTask([app.locationAt(fixAt(60, 200, 0), startedAt + 60_000)]).then(returned);
-  await jest.advanceTimersByTimeAsync(900);
+  await settle();
 
   expect(returned).toHaveBeenCalled();
   expect(app.recorder.get().race!.state.punches).toHaveLength(1);

@@ -8,7 +8,7 @@ import { at, ORIGIN, squareDraft } from '@orienteering/core/testing';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { openSettings } from 'expo-linking';
-import { Linking, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { feedRaces } from '../../src/services/location/feedRaces';
 import { localRuns, raceClocks, recorder, skipRaceTime } from '../../src/services/race';
 import { session } from '../../src/services/session';
@@ -21,6 +21,7 @@ import {
   resetPhone,
 } from './support/location';
 import { renderApp } from './support/renderApp';
+import { pressBack, setAppState } from './support/system';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
 
@@ -120,6 +121,9 @@ describe('Pre-start', () => {
     await openPreStart();
     await press('Allow location');
     await screen.findByText('Tracking stops in the background');
+    expect(jest.mocked(PermissionsAndroid.request).mock.calls).toEqual(
+      Platform.OS === 'android' ? [['android.permission.POST_NOTIFICATIONS']] : [],
+    );
     await standAt(ORIGIN);
     expect(await button('Start')).toBeEnabled();
 
@@ -191,6 +195,27 @@ describe('Race', () => {
     await screen.findByText('You are at the finish');
     await press('Keep going');
     await waitFor(() => expect(screen.queryByText('You are at the finish')).toBeNull());
+    expect(recorder.get().phase).toBe('racing');
+  });
+
+  test('draws nothing while the phone is locked, and catches up on unlocking', async () => {
+    await startRace();
+    await setAppState('background');
+    await runTo(at(200, 0));
+    expect(recorder.get().race!.state.punches).toHaveLength(1);
+    expect(screen.getByLabelText('Controls: 0/3')).toBeOnTheScreen();
+
+    await setAppState('active');
+    expect(screen.getByLabelText('Controls: 1/3')).toBeOnTheScreen();
+    expect(screen.getByText(/^1:\d\d$/)).toBeOnTheScreen();
+  });
+
+  test("Android's Back closes a question, and never leaves the race", async () => {
+    await startRace();
+    await press('Hold to finish');
+    await button('Keep going');
+    expect([await pressBack(), await pressBack()]).toEqual([true, true]);
+    expect(screen.queryByText('Keep going')).toBeNull();
     expect(recorder.get().phase).toBe('racing');
   });
 

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { PermissionsAndroid, Platform } from 'react-native';
 import type { DeviceFix } from '../race';
 import { systemSettings } from '../systemSettings';
 import type { Gps } from './types';
@@ -9,6 +10,9 @@ export const EVERY_FIX = {
   timeInterval: 1000,
   distanceInterval: 0,
 };
+
+// Otherwise Android asks to turn on Google's network location, and a "no" means no GPS either.
+const GPS_IS_ENOUGH = { mayShowUserSettingsDialog: false };
 
 export function toDeviceFix({ coords, timestamp, mocked }: Location.LocationObject): DeviceFix {
   const { latitude: lat, longitude: lon, accuracy } = coords;
@@ -27,7 +31,11 @@ export const gps: Gps = {
   },
 
   async requestAccess() {
-    await Location.requestForegroundPermissionsAsync();
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    // Without this, Android 13 and later hide the notification that says a race is being tracked.
+    if (granted && Platform.OS === 'android') {
+      await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+    }
   },
 
   async widenAccess() {
@@ -38,7 +46,7 @@ export const gps: Gps = {
 
   watch(listener) {
     const watching = Location.watchPositionAsync(
-      EVERY_FIX,
+      { ...EVERY_FIX, ...GPS_IS_ENOUGH },
       (location) => listener(toDeviceFix(location)),
       // It fails when access is withdrawn, which `access` reports.
     ).catch(() => null);
@@ -46,9 +54,12 @@ export const gps: Gps = {
   },
 
   async locate() {
-    await gps.requestAccess();
+    await Location.requestForegroundPermissionsAsync();
     return toDeviceFix(
-      await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Highest }),
+      await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.Highest,
+        ...GPS_IS_ENOUGH,
+      }),
     );
   },
 };

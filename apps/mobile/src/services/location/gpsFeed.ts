@@ -2,27 +2,13 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { i18n } from '../../i18n';
 import { PALETTES } from '../../theme';
-import { outbox, recorder } from '../race';
+import { recorder } from '../race';
 import { EVERY_FIX, toDeviceFix } from './gps';
 import type { RaceFeed } from './types';
 import { wantedFeed } from './wantedFeed';
 
 /** The system stores this name, so it must outlive updates of the app. */
 const TASK = 'race-fixes';
-
-// Android runs timers and requests only while a task executes. A task that outlasts the gap
-// between fixes is cancelled, though, and its fixes are sent again with the next.
-const UPLOAD_MOMENT_MS = 600;
-
-function giveOutboxAMoment(): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, UPLOAD_MOMENT_MS);
-    void outbox.nudge().then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
-}
 
 export const gpsFeed: RaceFeed = {
   start: () =>
@@ -49,11 +35,12 @@ export const gpsFeed: RaceFeed = {
 };
 
 // The system may start the app for this task alone, and drops a task that it finds undefined.
+// It waits for no upload: Android runs each delivery as an expedited job, and drops the fixes once
+// those have used up their daily allowance of time.
 TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data }) => {
   await recorder.restore();
   if (!recorder.get().race?.setup.simulated) {
     await recorder.receive((data?.locations ?? []).map(toDeviceFix));
   }
-  await giveOutboxAMoment();
   if (wantedFeed() === 'none') await gpsFeed.stop();
 });

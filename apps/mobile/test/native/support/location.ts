@@ -1,5 +1,5 @@
 import type { LatLng } from '@orienteering/core';
-import type { LocationObject } from 'expo-location';
+import type { LocationObject, LocationOptions } from 'expo-location';
 
 // expo-location and expo-task-manager, on a phone whose settings and position a test controls.
 
@@ -49,7 +49,9 @@ export const location = {
   requestForegroundPermissionsAsync: async () => (phone.foreground = ALL_ALLOWED.foreground),
   requestBackgroundPermissionsAsync: async () => (phone.background = ALL_ALLOWED.background),
   getCurrentPositionAsync: jest.fn(),
-  async watchPositionAsync(_options: object, watcher: (location: LocationObject) => void) {
+  async watchPositionAsync(options: LocationOptions, watcher: (location: LocationObject) => void) {
+    // As on an Android phone whose owner keeps Google's network location off.
+    if (options.mayShowUserSettingsDialog !== false) throw new Error('Unsatisfied settings');
     watchers.add(watcher);
     return { remove: () => watchers.delete(watcher) };
   },
