@@ -4,6 +4,7 @@ import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { createRef } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import MapView from 'react-native-maps';
 import {
   CourseMapView,
@@ -11,6 +12,7 @@ import {
   type CourseMapViewProps,
 } from '../../src/components/map';
 import { fromCoordinate, toCoordinate } from '../../src/components/map/surface/phone/coordinates';
+import { NativeShape } from '../../src/components/map/surface/phone/NativeShape';
 import { clearTiles } from '../../src/services/tiles';
 import { shelf } from '../../src/services/tiles/shelf';
 import { boundsOf } from '../../src/utils/mercator';
@@ -58,6 +60,12 @@ it('opens on the whole course, drawn with circles, legs and a triangle', () => {
   const inPurple = (type: string) =>
     hostsOf(type).filter(({ props }) => props.strokeColor === '#b0179f');
   expect([inPurple('Circle').length, inPurple('Polyline').length]).toEqual([5, 5]);
+});
+
+it("gives a circle's line in pixels on Android, and in points on iOS", () => {
+  const ring = { kind: 'ring', key: 'a', at: at(0, 0), radiusM: 9, color: '', widthPx: 3 } as const;
+  render(<NativeShape shape={ring} actions={{} as never} draggable={false} />);
+  expect(screen.root.props.strokeWidth).toBe(Platform.OS === 'android' ? 3 * PixelRatio.get() : 3);
 });
 
 it('tells a tap on the map from a tap on a control', () => {
@@ -147,7 +155,10 @@ it('downloads the tiles on screen to where the offline tile layer reads them', a
 it('remembers an empty tile without leaving an empty file where the map looks', async () => {
   await shelf.write('base/1/0/0', new Uint8Array());
   expect(new File(new Directory(Paths.document, 'tiles'), 'base/1/0/0').exists).toBe(false);
-  expect([await shelf.has('base/1/0/0'), await shelf.keys()]).toEqual([true, ['base/1/0/0']]);
+  expect(await shelf.writtenAt('base/1/0/0')).toBeDefined();
+  expect(await shelf.keys()).toEqual(['base/1/0/0']);
+  await shelf.write('base/1/0/0', new Uint8Array([1]));
+  expect(await shelf.keys()).toEqual(['base/1/0/0']);
   await shelf.remove('base/1/0/0');
   expect(await shelf.keys()).toEqual([]);
 });

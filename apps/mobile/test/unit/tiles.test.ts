@@ -2,12 +2,13 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { at, controlsAt, raceCourse } from '@orienteering/core/testing';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import type { Documents } from '../../src/services/documents';
 import { courseTiles, MOST_TILES_PER_LAYER } from '../../src/services/tiles/courseTiles';
 import { createTileDownloader } from '../../src/services/tiles/download';
 import { tileKey, tileSourcesOf, type Tile } from '../../src/services/tiles/sources';
 import {
+  BASE_TILE_LIFE_MS,
   createTileCache,
   SHIELDED_COURSES,
   type TileShelf,
@@ -64,9 +65,13 @@ describe('the tile cache', () => {
   function openCache(capacity = 100) {
     [reply, requests] = [() => [200, PNG], []];
     const stored = new Map<string, Uint8Array>();
+    const dates = new Map<string, number>();
     const shelf: TileShelf = {
-      has: async (key) => stored.has(key),
-      write: async (key, bytes) => void stored.set(key, bytes),
+      writtenAt: async (key) => (stored.has(key) ? dates.get(key) : undefined),
+      async write(key, bytes) {
+        stored.set(key, bytes);
+        dates.set(key, Date.now());
+      },
       remove: async (key) => void stored.delete(key),
       keys: async () => [...stored.keys()],
       clear: async () => stored.clear(),
@@ -81,7 +86,7 @@ describe('the tile cache', () => {
     const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
     const download = createTileDownloader(url, async () => 'secret');
     const reopen = () => createTileCache({ shelf, download, documents, capacity });
-    return { cache: reopen(), reopen, stored };
+    return { cache: reopen(), reopen, stored, dates };
   }
   const row = (y: number, count: number): Tile[] =>
     Array.from({ length: count }, (_, x) => ({ source: sources.base!, z: 10, x, y }));
@@ -108,6 +113,33 @@ describe('the tile cache', () => {
     await expect(cache.saveCourse('course', row(0, 50))).rejects.toThrow('is not a tile');
     expect(stored.size).toBe(0);
     expect(requests.length).toBeLessThan(10);
+  });
+
+  it('does not store a picture that was cut short, as Android reports a lost connection', async () => {
+    const { cache, stored } = openCache();
+    const cutShort = new Response(PNG, { headers: { 'content-length': '20000' } });
+    const fetched = vi.spyOn(globalThis, 'fetch').mockResolvedValue(cutShort);
+    await expect(cache.obtain(row(0, 1)[0]!)).rejects.toThrow('is not a tile');
+    fetched.mockRestore();
+    expect(stored.size).toBe(0);
+  });
+
+  it('renews old base tiles, and keeps them for as long as that fails', async () => {
+    const { cache, stored, dates } = openCache();
+    await cache.saveCourse('course', row(0, 3));
+    for (const x of [0, 1]) dates.set(`base/10/${x}/0`, Date.now() - BASE_TILE_LIFE_MS - 1);
+    const sizes = () => [0, 1, 2].map((x) => stored.get(`base/10/${x}/0`)!.length);
+
+    [reply, requests] = [() => [502, ''], []];
+    await cache.saveCourse('course', row(0, 3));
+    await vi.waitFor(() => expect(requests).toHaveLength(1));
+    expect(sizes()).toEqual([8, 8, 8]);
+
+    reply = () => [200, Buffer.concat([PNG, PNG])];
+    await vi.waitFor(async () => {
+      await cache.saveCourse('course', row(0, 3));
+      expect(sizes()).toEqual([16, 16, 8]);
+    });
   });
 
   it('reports progress, and on a second try fetches only what is missing', async () => {

@@ -2,6 +2,7 @@ import type { TileShelf } from './tileCache';
 
 const CACHE_NAME = 'tiles';
 const PREFIX = '/saved-tiles/';
+const WRITTEN_AT = 'x-written-at';
 
 interface BrowserShelf extends TileShelf {
   read(key: string): Promise<Blob | undefined>;
@@ -12,9 +13,15 @@ function cacheShelf(): BrowserShelf {
   const find = async (key: string): Promise<Response | undefined> =>
     (await open()).match(PREFIX + key);
   return {
-    has: async (key) => !!(await find(key)),
+    async writtenAt(key) {
+      const saved = await find(key);
+      return saved && Number(saved.headers.get(WRITTEN_AT));
+    },
     read: async (key) => (await find(key))?.blob(),
-    write: async (key, bytes) => (await open()).put(PREFIX + key, new Response(bytes)),
+    async write(key, bytes) {
+      const headers = { [WRITTEN_AT]: String(Date.now()) };
+      await (await open()).put(PREFIX + key, new Response(bytes, { headers }));
+    },
     remove: async (key) => void (await (await open()).delete(PREFIX + key)),
     keys: async () => (await (await open()).keys()).map(({ url }) => url.split(PREFIX)[1]!),
     clear: async () => void (await caches.delete(CACHE_NAME)),
@@ -22,11 +29,11 @@ function cacheShelf(): BrowserShelf {
 }
 
 function memoryShelf(): BrowserShelf {
-  const blobs = new Map<string, Blob>();
+  const blobs = new Map<string, File>();
   return {
-    has: async (key) => blobs.has(key),
+    writtenAt: async (key) => blobs.get(key)?.lastModified,
     read: async (key) => blobs.get(key),
-    write: async (key, bytes) => void blobs.set(key, new Blob([bytes])),
+    write: async (key, bytes) => void blobs.set(key, new File([bytes], key)),
     remove: async (key) => void blobs.delete(key),
     keys: async () => [...blobs.keys()],
     clear: async () => blobs.clear(),

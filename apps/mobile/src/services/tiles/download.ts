@@ -31,8 +31,10 @@ export function createTileDownloader(
     try {
       const reply = await fetch(serverUrl + tilePath(tile), { headers, signal: abort.signal });
       const bytes = new Uint8Array(await reply.arrayBuffer());
+      // When the connection breaks, Android's `fetch` hands over what it has as if that were all.
+      const isWhole = bytes.length >= Number(reply.headers.get('content-length'));
       // A login page answers 200, under any content type, so only the bytes can be believed.
-      if (reply.status === NO_CONTENT || (reply.ok && isPicture(bytes))) return bytes;
+      if (reply.status === NO_CONTENT || (reply.ok && isWhole && isPicture(bytes))) return bytes;
       throw new UnreachableError(`The reply (${reply.status}) is not a tile.`);
     } finally {
       clearTimeout(timer);

@@ -9,6 +9,10 @@ const root = (): Directory => new Directory(Paths.document, 'tiles');
 const fileAt = (name: string): File => new File(root(), name);
 const filesOf = (key: string): File[] => [fileAt(key), fileAt(key + BLANK)];
 
+function removeFiles(key: string): void {
+  for (const file of filesOf(key)) if (file.exists) file.delete();
+}
+
 function filesUnder(folder: Directory): File[] {
   return folder.list().flatMap((entry) => (entry instanceof File ? entry : filesUnder(entry)));
 }
@@ -20,23 +24,22 @@ export function tileFolderPath(sourceId: string): string {
 }
 
 export const shelf: TileShelf = {
-  has: async (key) => filesOf(key).some((file) => file.exists),
+  writtenAt: async (key) => filesOf(key).find((file) => file.exists)?.lastModified ?? undefined,
   async write(key, bytes) {
     // The map reads on its own thread, and must never find half a picture.
     const draft = fileAt(`${key}.part`);
     draft.create({ intermediates: true, overwrite: true });
     draft.write(bytes);
+    removeFiles(key);
     draft.moveSync(fileAt(bytes.length > 0 ? key : key + BLANK));
   },
-  async remove(key) {
-    for (const file of filesOf(key)) if (file.exists) file.delete();
-  },
+  remove: async (key) => removeFiles(key),
   async keys() {
     const folder = root();
     if (!folder.exists) return [];
     return filesUnder(folder)
-      .map(({ uri, lastModified }) => ({ uri, usedAt: lastModified ?? 0 }))
-      .sort((a, b) => a.usedAt - b.usedAt)
+      .map(({ uri, lastModified }) => ({ uri, writtenAt: lastModified ?? 0 }))
+      .sort((a, b) => a.writtenAt - b.writtenAt)
       .map(({ uri }) => uri.split('/').slice(-4).join('/').replace(BLANK, ''));
   },
   async clear() {

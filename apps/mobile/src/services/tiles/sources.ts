@@ -24,12 +24,14 @@ export interface Tile {
   y: number;
 }
 
+export const BASE_SOURCE_ID = 'base';
+
 export function tileSourcesOf(
   map: CourseMap | null | undefined,
   baseLayer: ServerInfo['baseLayer'] | undefined,
 ): TileSources {
   return {
-    base: baseLayer ? { ...baseLayer, id: 'base', path: BASE_TILE_PATH } : null,
+    base: baseLayer ? { ...baseLayer, id: BASE_SOURCE_ID, path: BASE_TILE_PATH } : null,
     own: map?.tiles
       ? { ...map.tiles, id: `map-${map.id}`, path: MAP_TILE_PATH.replace(':id', map.id) }
       : null,

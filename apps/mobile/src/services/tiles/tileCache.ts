@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import type { Documents } from '../documents';
 import type { TileBytes } from './download';
-import { tileKey, type Tile } from './sources';
+import { BASE_SOURCE_ID, tileKey, type Tile } from './sources';
 
 export interface TileShelf {
-  has(key: string): Promise<boolean>;
+  /** Undefined when the tile is not there. */
+  writtenAt(key: string): Promise<number | undefined>;
   write(key: string, bytes: TileBytes): Promise<void>;
   remove(key: string): Promise<void>;
-  /** Least recently written or shown first. */
+  /** Least recently written first. */
   keys(): Promise<string[]>;
   clear(): Promise<void>;
 }
@@ -41,6 +42,9 @@ const PARALLEL_DOWNLOADS = 4;
 /** Listing the shelf is slow, so it may overfill by this share before it is trimmed. */
 const SLACK = 0.05;
 
+/** An operator may change the base layer. An organiser's map never changes under its id. */
+export const BASE_TILE_LIFE_MS = 30 * 24 * 3_600_000;
+
 const SHIELDED = 'shieldedTiles';
 const shieldedSchema = z.array(z.object({ courseId: z.string(), keys: z.array(z.string()) }));
 
@@ -49,6 +53,7 @@ export function createTileCache(parts: TileCacheParts): TileCache {
   const underWay = new Map<string, Promise<boolean>>();
   let writesUntilTrim = 1;
   let clearings = 0;
+  const outdated = new Map<string, Tile>();
 
   const shieldedCourses = (): z.infer<typeof shieldedSchema> =>
     documents.read(SHIELDED, shieldedSchema) ?? [];
@@ -62,9 +67,7 @@ export function createTileCache(parts: TileCacheParts): TileCache {
     }
   }
 
-  async function fetchIfMissing(key: string, tile: Tile): Promise<boolean> {
-    const clearingsBefore = clearings;
-    if (await shelf.has(key)) return false;
+  async function fetchTile(key: string, tile: Tile, clearingsBefore: number): Promise<void> {
     const bytes = await download(tile);
     if (clearings !== clearingsBefore) throw new Error('The tiles have been cleared.');
     await shelf.write(key, bytes);
@@ -72,7 +75,31 @@ export function createTileCache(parts: TileCacheParts): TileCache {
       writesUntilTrim = capacity * SLACK;
       await trim();
     }
-    return true;
+  }
+
+  /** One at a time and with nobody waiting, since an old tile serves until the new one is here. */
+  async function renewOutdated(): Promise<void> {
+    try {
+      for (const [key, tile] of outdated) await fetchTile(key, tile, clearings);
+    } catch {
+      // The rest are asked for again when they are next used.
+    }
+    outdated.clear();
+  }
+
+  async function fetchIfMissing(key: string, tile: Tile): Promise<boolean> {
+    const clearingsBefore = clearings;
+    const writtenAt = await shelf.writtenAt(key);
+    if (writtenAt === undefined) {
+      await fetchTile(key, tile, clearingsBefore);
+      return true;
+    }
+    if (tile.source.id === BASE_SOURCE_ID && Date.now() - writtenAt > BASE_TILE_LIFE_MS) {
+      const isRenewing = outdated.size > 0;
+      outdated.set(key, tile);
+      if (!isRenewing) void renewOutdated();
+    }
+    return false;
   }
 
   function obtain(tile: Tile): Promise<boolean> {

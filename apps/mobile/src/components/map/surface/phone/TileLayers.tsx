@@ -4,6 +4,7 @@ import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { tileCache } from '../../../../services/tiles';
 import { tileFolderPath } from '../../../../services/tiles/shelf';
 import { tilesIn, type Tile, type TileSource } from '../../../../services/tiles/sources';
+import { BASE_TILE_LIFE_MS } from '../../../../services/tiles/tileCache';
 import { clamp } from '../../../../utils/mercator';
 import { viewBounds, type Camera, type Size } from '../../scene/camera';
 import type { Ground } from '../../scene/ground';
@@ -55,6 +56,8 @@ export function TileLayers({ ground, camera, size }: TileLayersProps): ReactElem
           offlineMode
           urlTemplate={`file:///unused/${edition}/{z}/{x}/{y}`}
           tileCachePath={tileFolderPath(source?.id ?? 'none')}
+          // Offline it expires nothing, but without one, reading a file resets its date.
+          tileCacheMaxAge={BASE_TILE_LIFE_MS / 1000}
           maximumNativeZ={source?.maxZoom ?? 1}
           shouldReplaceMapContent={depth === 0 && !ground.platformMap}
           zIndex={depth - 2}
