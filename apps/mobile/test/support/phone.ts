@@ -27,13 +27,15 @@ export class Phone {
   readonly cues: Cue[] = [];
   /** True milliseconds since Start, and how far each clock is from the truth. */
   readonly time = { ms: 0, wallErrorMs: 0, fixErrorMs: 0, sleptMs: 0 };
-  inForeground = false;
+  /** When the app came on screen, by the monotonic clock. Null while the phone is locked. */
+  awakeSinceMs: number | null = null;
   userId: string | null;
   /** Called before each write to the database; a test may kill the app there. */
   beforeWrite = (): void => {};
   private readonly apiOf: (userId: string) => Api;
   private readonly startsAt: number;
   private life = {};
+  private launchedAtMs = 0;
 
   constructor({ apiOf = noNetwork, userId = 'runner', now, path }: PhoneOptions = {}) {
     this.apiOf = apiOf;
@@ -48,12 +50,12 @@ export class Phone {
     const life = (this.life = {});
     const { sql, time } = this;
     if (sql.native.inTransaction) sql.native.exec('ROLLBACK');
-    const launchedAtMs = time.ms - time.sleptMs;
+    this.launchedAtMs = time.ms - time.sleptMs;
     const whileAlive = <Value>(act: () => Promise<Value>) =>
       this.life === life ? act() : never<Value>();
     this.engine = createRaceEngine({
       openSql: async () => ({
-        execAsync: sql.execAsync,
+        execAsync: (source) => sql.execAsync(source),
         getAllAsync: (source, params) => whileAlive(() => sql.getAllAsync(source, params)),
         runAsync: (source, params) => {
           this.beforeWrite();
@@ -66,8 +68,8 @@ export class Phone {
       }),
       clocks: {
         wallMs: () => this.startsAt + time.ms + time.wallErrorMs,
-        monotonicMs: () => time.ms - time.sleptMs - launchedAtMs,
-        awakeSinceMs: () => (this.inForeground ? 0 : null),
+        monotonicMs: () => this.monotonicMs(),
+        awakeSinceMs: () => this.awakeSinceMs,
       },
       serverNow: () => this.startsAt + time.ms,
       newId: randomUUID,
@@ -78,6 +80,10 @@ export class Phone {
       apiOf: this.apiOf,
     });
     this.engine.recorder.onCues((cues) => this.cues.push(...cues));
+  }
+
+  monotonicMs(): number {
+    return this.time.ms - this.time.sleptMs - this.launchedAtMs;
   }
 
   stamped({ atMs, ...position }: Fix): DeviceFix {

@@ -123,6 +123,21 @@ describe('the recorder', () => {
     expect(phone.engine.recorder.get().storageFull).toBe(false);
     expect((await stored(phone)).fixes).toEqual(lap.slice(0, 198));
   });
+
+  it('holds the fixes that arrive while the database will not open after a kill', async () => {
+    const phone = await started();
+    await phone.run(lap.slice(0, 40));
+    const { execAsync } = phone.sql;
+    phone.sql.execAsync = () => Promise.reject(new Error('disk I/O error'));
+    phone.relaunch();
+    await phone.run(lap.slice(40, 60));
+    expect(phone.engine.recorder.get().phase).toBe('unavailable');
+
+    phone.sql.execAsync = execAsync;
+    await phone.run(lap.slice(60));
+    expect(punchTimesS(phone)).toEqual([47, 97, 147]);
+    expect((await stored(phone)).fixes).toEqual(lap.slice(0, 198));
+  });
 });
 
 describe('the race clock', () => {
@@ -161,6 +176,34 @@ describe('the race clock', () => {
     });
   });
 
+  describe.each([
+    ['in batches', { size: 20, sleeps: false, lateMs: [0] }],
+    ['in batches, to a phone that sleeps between them', { size: 20, sleeps: true, lateMs: [0] }],
+    ['at uneven delays', { size: 1, sleeps: false, lateMs: [0, 900, 0, 900, 0, 900, 0, 0, 0] }],
+  ])('with fixes that come %s', (_, { size, sleeps, lateMs }) => {
+    it.each([
+      ['the date is put back 10 s', shift(-10_000, 0)],
+      ['the date is put back an hour', shift(-HOUR_MS, 0)],
+      ['the date is put forward an hour', shift(HOUR_MS, 0)],
+      ['the date is put back 10 s while the app is dead', whileDead(-10_000)],
+      ['the date is put back an hour while the app is dead', whileDead(-HOUR_MS)],
+      ['the fixes switch to a clock that is an hour ahead', shift(0, HOUR_MS)],
+    ])('loses no fix and keeps the time when %s', async (_, mishap) => {
+      const phone = await started();
+      await phone.run(lap.slice(0, 45));
+      mishap(phone);
+      for (let from = 45, turn = 0; from < lap.length; from += size) {
+        const batch = lap.slice(from, from + size);
+        if (sleeps) phone.time.sleptMs += batch.length * 1000 - 100;
+        phone.time.ms = batch.at(-1)!.atMs + lateMs[turn++ % lateMs.length]!;
+        await phone.deliver(batch);
+      }
+
+      expect(punchTimesS(phone)).toEqual([47, 97, 147]);
+      expect((await stored(phone)).fixes).toEqual(lap.slice(0, 198));
+    });
+  });
+
   it('keeps the time when every fix is years off', async () => {
     const phone = new Phone();
     phone.time.fixErrorMs = -19 * YEAR_MS;
@@ -179,9 +222,36 @@ describe('the race clock', () => {
     expect(await phone.latestRun()).toMatchObject({ status: 'finished', elapsedS: 170 });
   });
 
+  it.each([1200, 1900, 3000, 8000])(
+    'keeps the time through sleep and a kill when each fix comes %i ms late',
+    async (lateMs) => {
+      const phone = await started();
+      for (const fix of lap.slice(0, 171)) {
+        Object.assign(phone.time, { ms: fix.atMs + lateMs, sleptMs: 0.9 * fix.atMs });
+        if (fix === lap[120]) phone.relaunch();
+        await phone.deliver([fix]);
+      }
+      expect(punchTimesS(phone)).toEqual([47, 97, 147]);
+      expect(phone.engine.recorder.nowMs()).toBe(170_000 + lateMs);
+    },
+  );
+
+  it.each([
+    ['locked', shift(5000, 0)],
+    ['dead', whileDead(5000)],
+  ])('corrects a date put forward 5 s while %s, once on screen', async (_, mishap) => {
+    const phone = await started();
+    await phone.run(lap.slice(0, 80));
+    mishap(phone);
+    await phone.run(lap.slice(80, 100));
+    phone.awakeSinceMs = phone.monotonicMs();
+    await phone.run(lap.slice(100, 101));
+    expect(phone.engine.recorder.nowMs()).toBe(100_000);
+  });
+
   it('ignores a change of date in the foreground, with no fix to go by', async () => {
     const phone = await started();
-    phone.inForeground = true;
+    phone.awakeSinceMs = 0;
     Object.assign(phone.time, { ms: 60_000, wallErrorMs: HOUR_MS });
     expect(phone.engine.recorder.nowMs()).toBe(60_000);
   });

@@ -19,6 +19,8 @@ type TimedDelivery = Delivery & { wallMs: number };
 /** Clocks this close agree. */
 const TOLERANCE_MS = 2000;
 const DELIVERIES_TO_TRUST = 3;
+/** A locked phone may hand over every fix this late, and still in step. */
+const LONGEST_LOCKED_DELAY_MS = 10_000;
 // A sleep without signal can look just like the date being put forward, unless it is this long
 // and the runner is where they were a moment before.
 const LONGEST_UNNOTICED_SLEEP_MS = 120_000;
@@ -70,18 +72,19 @@ export class RaceClock {
 
   /** Puts fixes on the race clock, in order, leaving out repeats and strays. */
   place(batch: readonly DeviceFix[], recorded: Recorded): RawFix[] {
-    const unseen = batch.filter(
-      (fix) => Number.isFinite(fix.timestamp) && !recorded.holds(this.timed(fix)),
-    );
-    if (unseen.length === 0) return [];
-    const newest = unseen.reduce((a, b) => (b.timestamp > a.timestamp ? b : a));
+    const unseen = batch
+      .filter((fix) => Number.isFinite(fix.timestamp) && !recorded.holds(this.timed(fix)))
+      .sort((a, b) => a.timestamp - b.timestamp);
+    const newest = unseen.at(-1);
+    if (!newest) return [];
     this.noteDelivery(newest);
+    this.catchUpWith(unseen);
 
     let placed = this.fit(unseen, recorded);
     this.misfits = placed.length > 0 ? [] : [...this.misfits, ...unseen];
     if (this.deliveriesInStep >= DELIVERIES_TO_TRUST) {
       this.tieTo(newest, recorded);
-      placed = [...placed, ...this.fit(this.misfits.splice(0), recorded)];
+      if (placed.length === 0) placed = this.fit(this.misfits.splice(0), recorded);
     }
 
     // A fix that bears out the wall clock's lead shows that the phone slept.
@@ -100,6 +103,10 @@ export class RaceClock {
 
   private timed({ timestamp, ...position }: DeviceFix, fixOrigin = this.anchor.fixOrigin): RawFix {
     return toStoredPrecision({ ...position, atMs: timestamp - fixOrigin });
+  }
+
+  private mayBeDelay(lagMs: number): boolean {
+    return lagMs <= (this.clocks.awakeSinceMs() === null ? LONGEST_LOCKED_DELAY_MS : TOLERANCE_MS);
   }
 
   private watchWall(fixesDenySleep: boolean): void {
@@ -124,11 +131,12 @@ export class RaceClock {
       advancesInStep(fixStepMs, monotonicStepMs) ||
       advancesInStep(fixStepMs, delivery.wallMs - previous.wallMs);
     this.deliveriesInStep = inStep ? this.deliveriesInStep + 1 : 1;
-    if (!inStep) this.misfits = [];
 
+    const { atMs } = this.timed(fix);
     const sidesWithMonotonic =
       this.deliveriesInStep >= DELIVERIES_TO_TRUST &&
-      Math.abs(this.timed(fix).atMs - this.byMonotonic()) <= TOLERANCE_MS;
+      Math.abs(atMs - this.byMonotonic()) <= TOLERANCE_MS &&
+      !this.mayBeDelay(this.byWall() - atMs);
     const carriesStraightOn =
       fixStepMs > LONGEST_UNNOTICED_SLEEP_MS &&
       monotonicStepMs <= A_MOMENT.ms &&
@@ -136,34 +144,54 @@ export class RaceClock {
     this.watchWall(sidesWithMonotonic || carriesStraightOn);
   }
 
-  /** Those of the fixes that fall between the last one recorded and now. */
+  private setNow(atMs: number): void {
+    this.monotonicOrigin = this.clocks.monotonicMs() - atMs;
+    this.anchor = { ...this.anchor, wallOrigin: this.clocks.wallMs() - atMs };
+    this.unsettledWallChangeMs = 0;
+  }
+
+  /** Fixes that run on unbroken into the future show time that both of the phone's clocks missed. */
+  private catchUpWith(fixes: readonly DeviceFix[]): void {
+    const latestMs = this.nowMs() + TOLERANCE_MS;
+    let reachedMs = -Infinity;
+    for (const { timestamp } of fixes) {
+      const atMs = timestamp - this.anchor.fixOrigin;
+      if (atMs <= Math.max(latestMs, reachedMs + TOLERANCE_MS)) reachedMs = atMs;
+    }
+    // Fixes that were put forward with the date are not ahead of it.
+    if (reachedMs > latestMs + Math.max(0, this.unsettledWallChangeMs)) this.setNow(reachedMs);
+  }
+
+  /** Those of the fixes that fall between the last one recorded and now. The newest comes last. */
   private fit(fixes: readonly DeviceFix[], { lastFixMs }: Recorded): RawFix[] {
     const nowMs = this.nowMs();
+    const isPast = ({ timestamp }: DeviceFix, origin: number): boolean =>
+      timestamp - origin <= nowMs + TOLERANCE_MS;
     const { fixOrigin } = this.anchor;
-    // The smaller origin gives the later time, which is the likelier if it is not in the future.
+    // The likelier origin goes first: the one that puts the newest fix nearer to now.
     const origins = [fixOrigin, fixOrigin + this.unsettledWallChangeMs].sort((a, b) => a - b);
-    const placed: RawFix[] = [];
-    for (const fix of fixes) {
-      const origin = origins.find((each) => fix.timestamp - each <= nowMs + TOLERANCE_MS);
-      if (origin === undefined) continue;
-      const timed = this.timed(fix, origin);
-      if (timed.atMs > lastFixMs) placed.push(timed);
-      if (this.unsettledWallChangeMs !== 0 && timed.atMs >= nowMs - TOLERANCE_MS) {
-        this.anchor = { ...this.anchor, fixOrigin: origin };
-        this.unsettledWallChangeMs = 0;
-      }
+    if (!isPast(fixes.at(-1)!, origins[0]!)) origins.reverse();
+
+    const placed = fixes.flatMap((fix) => {
+      const origin = origins.find((each) => isPast(fix, each) && fix.timestamp - each > lastFixMs);
+      return origin === undefined ? [] : [{ origin, fix: this.timed(fix, origin) }];
+    });
+    const latest = placed.sort((a, b) => a.fix.atMs - b.fix.atMs).at(-1);
+    if (this.unsettledWallChangeMs !== 0 && latest && latest.fix.atMs >= nowMs - TOLERANCE_MS) {
+      this.anchor = { ...this.anchor, fixOrigin: latest.origin };
+      this.unsettledWallChangeMs = 0;
     }
-    return placed.sort((a, b) => a.atMs - b.atMs);
+    return placed.map(({ fix }) => fix);
   }
 
   /** Called for a fix that is surely live, so that it and the race clock must read the same. */
   private tieTo(fix: DeviceFix, { lastFixMs }: Recorded): void {
     const { atMs } = this.timed(fix);
-    const disagrees = Math.abs(atMs - this.nowMs()) > TOLERANCE_MS;
+    const lagMs = this.nowMs() - atMs;
+    if (this.restingOnWall && lagMs > TOLERANCE_MS && this.mayBeDelay(lagMs)) return;
+    const disagrees = Math.abs(lagMs) > TOLERANCE_MS;
     if (disagrees && this.restingOnWall && atMs > lastFixMs && atMs <= LIMITS.raceMs) {
-      this.monotonicOrigin = this.clocks.monotonicMs() - atMs;
-      this.anchor = { ...this.anchor, wallOrigin: this.clocks.wallMs() - atMs };
-      this.unsettledWallChangeMs = 0;
+      this.setNow(atMs);
     } else if (this.misfits.length > 0) {
       this.anchor = { ...this.anchor, fixOrigin: fix.timestamp - this.nowMs() };
       this.unsettledWallChangeMs = 0;

@@ -48,6 +48,8 @@ export function createRecorder(parts: RecorderParts): Recorder {
   const cueFeed = createStore<readonly Cue[]>([]);
   let run: OpenRun | null = null;
   let lastSignal: LiveRace['lastSignal'] = null;
+  /** Fixes wait here for as long as the database will not open. */
+  const unplaced: DeviceFix[] = [];
   let lastScan = { text: '', seenAt: -Infinity };
   let restoring: Promise<void> | null = null;
   let lastWrite: Promise<unknown> = Promise.resolve();
@@ -118,12 +120,14 @@ export function createRecorder(parts: RecorderParts): Recorder {
       await parts.onStored(true);
     },
 
-    receive: (fixes) =>
-      record(({ clock, recording }) => {
-        const placed = clock.place(fixes, recording);
+    async receive(fixes) {
+      for (const fix of fixes) unplaced.push(fix);
+      await record(({ clock, recording }) => {
+        const placed = clock.place(unplaced.splice(0), recording);
         lastSignal = placed.at(-1) ?? lastSignal;
         return recording.addFixes(placed);
-      }),
+      });
+    },
 
     async scan(text) {
       const previous = lastScan;
