@@ -1,4 +1,5 @@
 import {
+  ApiError,
   encodeControlQr,
   type CourseDraft,
   type EventSettings,
@@ -6,12 +7,14 @@ import {
 } from '@orienteering/core';
 import { at, ORIGIN, squareDraft } from '@orienteering/core/testing';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Database from 'better-sqlite3';
 import { useCameraPermissions } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { feedRaces } from '../../src/services/location/feedRaces';
 import { localRuns, raceClocks, recorder, skipRaceTime } from '../../src/services/race';
 import { session } from '../../src/services/session';
+import { connectTo } from './support/connect';
 import {
   deliverToTask,
   isWatched,
@@ -86,10 +89,10 @@ async function startRace(draft: Partial<CourseDraft> = {}) {
   return stage;
 }
 
-const runTo = (place: LatLng, seconds = 60) =>
+const runTo = (place: LatLng, seconds = 60, accuracyM = 5) =>
   act(async () => {
     skipRaceTime(seconds * 1000);
-    await deliverToTask([locationAt(place, raceClocks.wallMs())]);
+    await deliverToTask([locationAt(place, raceClocks.wallMs(), accuracyM)]);
   });
 
 describe('Pre-start', () => {
@@ -173,8 +176,13 @@ describe('Race', () => {
     const { api, runId } = await startRace({ ...rules, controls });
     for (const control of controls.slice(0, 4)) await runTo(control);
     await screen.findByText(/^5\d:\d\d left$/);
+    expect(screen.getByLabelText('800 m from the finish')).toBeOnTheScreen();
+    // With time in hand, a thumb that rests on the button ends nothing.
+    fireEvent(await button('Hold to finish'), 'longPress');
+    await press('Keep going');
+
     await runTo(at(500, 100), 58 * 60 + 10);
-    await screen.findByText(/late, penalty 6$/);
+    await screen.findByText(/late \(−6\)$/);
 
     fireEvent(await button('Hold to finish'), 'longPress');
     await screen.findByText('34 points');
@@ -242,6 +250,39 @@ describe('Race', () => {
     expect(screen.queryByText('GPS has not started')).toBeNull();
   });
 
+  test('says when GPS is too weak to punch, or has gone', async () => {
+    await startRace();
+    await runTo(at(200, 0), 60, 31);
+    expect(screen.getByText('Weak GPS ±31 m: cannot punch')).toBeOnTheScreen();
+    skipRaceTime(17_000);
+    await screen.findByText('No GPS: cannot punch');
+
+    await runTo(at(200, 0), 1, 30);
+    expect(screen.getByText('Control 1 punched')).toBeOnTheScreen();
+    expect(screen.getByLabelText('200 m from the control')).toBeOnTheScreen();
+    expect(screen.queryByText(/cannot punch/)).toBeNull();
+  });
+
+  test('says when storage is full, punches all the same, and saves it once there is room', async () => {
+    const { api, runId, fake } = await startRace();
+    fake.switches.offline = true;
+    const disk = jest.spyOn(Database.prototype, 'exec').mockImplementation(() => {
+      throw new Error('database or disk is full');
+    });
+    await runTo(at(200, 0));
+    disk.mockRestore();
+    expect(screen.getByText("This phone's storage is full")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Controls: 1/3')).toBeOnTheScreen();
+    expect(screen.queryByText(/Saved on phone|Synced/)).toBeNull();
+
+    fake.switches.offline = false;
+    await runTo(at(200, 100));
+    expect(screen.queryByText("This phone's storage is full")).toBeNull();
+    await waitFor(async () =>
+      expect((await api.getRun({ params: { id: runId } })).punches).toMatchObject([{ seq: 1 }]),
+    );
+  });
+
   test('asks for the camera at the first scan, and five reads of a code punch once', async () => {
     const cameraIs = (granted: boolean) =>
       jest
@@ -282,6 +323,21 @@ describe('Finish Summary', () => {
     await press('Upload now');
     await screen.findByLabelText('Place: 1');
     expect(screen.queryByText('Pending sync')).toBeNull();
+  });
+
+  test('says what was set aside and why, and Try again gets the run ranked', async () => {
+    const { fake } = await startRace();
+    const uploadTrack = () => Promise.reject(new ApiError('forbidden', 'No tracks today.'));
+    connectTo((token) => ({ ...fake.connect(token), uploadTrack }));
+    for (const place of [at(200, 0), at(200, 200), at(0, 200), ORIGIN]) await runTo(place);
+    await screen.findByText('Partly uploaded');
+    expect(screen.getByText(/set aside on this phone.*No tracks today/)).toBeOnTheScreen();
+    await screen.findByText(/^Provisional/);
+
+    connectTo(fake.connect);
+    await press('Try again');
+    await screen.findByLabelText('Place: 1');
+    expect(screen.queryByText('Partly uploaded')).toBeNull();
   });
 
   test('keeps a run that another phone started first, and says why', async () => {

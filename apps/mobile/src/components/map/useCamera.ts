@@ -55,7 +55,8 @@ export function useCamera(
     });
   const openingCamera = (): Camera => {
     const fitted = fitting(subject);
-    return follow ? cameraOn(follow, Math.max(fitted.zoom, ZOOM.closeUp), insets) : fitted;
+    // With the runner in the middle, a small course needs twice the room.
+    return follow ? cameraOn(follow, Math.max(fitted.zoom - 1, ZOOM.closeUp), insets) : fitted;
   };
 
   const [camera, onSettle] = useState(openingCamera);

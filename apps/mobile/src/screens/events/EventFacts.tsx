@@ -2,6 +2,7 @@ import type { EventPreview, RunStatus } from '@orienteering/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Row } from '../../components/kit';
+import { LiveBadge } from '../../components/LiveBadge';
 import { RunBadge } from '../../components/RunBadge';
 import type { WindowState } from '../../hooks/useWindowStates';
 import { describeCourse } from '../courses/describeCourse';
@@ -37,9 +38,7 @@ export function EventBadges({
   return (
     <Row wrap gap="xs">
       {!underHeading && <WindowBadge state={state} />}
-      {event.liveEnabled && state !== 'closed' && (
-        <Badge label={t('events.live')} tone="danger" icon="radio-outline" />
-      )}
+      {event.liveEnabled && state !== 'closed' && <LiveBadge />}
       {event.isOwner && <Badge label={t('events.organiser')} />}
       {status ? (
         <RunBadge status={status} />

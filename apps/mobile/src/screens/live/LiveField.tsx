@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText, Badge, Row, SearchField } from '../../components/kit';
+import { LiveBadge } from '../../components/LiveBadge';
 import {
   CourseMapView,
   FitButton,
@@ -72,11 +73,11 @@ export function LiveField({ event }: { event: RaceEvent }): ReactElement {
           <AppText variant="heading" style={styles.count}>
             {t('live.out', { count: outCount })}
           </AppText>
-          <Badge
-            label={t(`live.connection.${connection}`)}
-            tone={connection === 'live' ? 'brand' : 'warning'}
-            icon={connection === 'live' ? 'radio-outline' : 'sync-outline'}
-          />
+          {connection === 'live' ? (
+            <LiveBadge />
+          ) : (
+            <Badge label={t(`live.connection.${connection}`)} tone="warning" icon="sync-outline" />
+          )}
         </Row>
         {runners.length >= SEARCH_FROM && (
           <SearchField label={t('live.search')} value={search} onChangeText={setSearch} />

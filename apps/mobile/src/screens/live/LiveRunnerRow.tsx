@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, ListRow } from '../../components/kit';
-import { RunBadge } from '../../components/RunBadge';
 import { radius, space, themedStyles } from '../../theme';
 import { formatTimeOfDay } from '../../utils/format';
+import { describeResult } from '../results/describeResult';
 import type { LiveRunner } from './liveRunners';
 
 interface LiveRunnerRowProps {
@@ -22,16 +22,18 @@ export function LiveRunnerRow({ runner, selected, onPress }: LiveRunnerRowProps)
     : t('live.noControl');
   const remark = position
     ? stale && t('live.lastSeen', { time: formatTimeOfDay(position.at) })
-    : status === 'running' && t('live.noPosition');
+    : t('live.noPosition');
+  const whereabouts = remark ? `${progress} · ${remark}` : progress;
+  const absentIcon = status === 'running' ? 'person-outline' : 'flag-outline';
   const staleBadge = stale ? <Badge label={t('live.stale')} tone="warning" /> : null;
 
   return (
     <View style={[styles.row, selected && styles.selected]}>
       <ListRow
         title={name ?? t('live.unnamed')}
-        detail={remark ? `${progress} · ${remark}` : progress}
-        icon={position ? (selected ? 'locate' : 'locate-outline') : 'person-outline'}
-        trailing={status === 'running' ? staleBadge : <RunBadge status={status} />}
+        detail={status === 'running' ? whereabouts : describeResult(runner)}
+        icon={position ? (selected ? 'locate' : 'locate-outline') : absentIcon}
+        trailing={staleBadge}
         onPress={position ? onPress : undefined}
       />
     </View>

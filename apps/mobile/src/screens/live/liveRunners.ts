@@ -1,11 +1,10 @@
 import { controlLabel, LIVE_STALE_MS } from '@orienteering/core';
-import type { LivePosition, RaceCourse, Result, RunStatus } from '@orienteering/core';
+import type { LivePosition, RaceCourse, Result } from '@orienteering/core';
 
-export interface LiveRunner {
+export interface LiveRunner extends Pick<Result, 'status' | 'elapsedS' | 'points'> {
   id: string;
   /** Null until the results name them. */
   name: string | null;
-  status: RunStatus;
   /** Only for those still out who share it. */
   position: LivePosition | null;
   /** Its number or code, or null before the first. */
@@ -13,7 +12,16 @@ export interface LiveRunner {
   stale: boolean;
 }
 
-type Entrant = Pick<Result, 'id' | 'status' | 'splits'> & { displayName: string | null };
+type Entrant = Pick<Result, 'id' | 'status' | 'elapsedS' | 'points' | 'splits'> & {
+  displayName: string | null;
+};
+
+const JUST_STARTED = {
+  displayName: null,
+  status: 'running',
+  elapsedS: null,
+  points: null,
+} as const;
 
 /** Those still out come first. Each group goes by name, so that rows stay put under a finger. */
 export function inListOrder(results: readonly Result[]): Result[] {
@@ -31,15 +39,17 @@ export function liveRunnersOf(
   const named = new Set(results.map(({ id }) => id));
   const newcomers = [...positions.keys()]
     .filter((id) => !named.has(id))
-    .map((id): Entrant => ({ id, displayName: null, status: 'running', splits: [] }));
+    .map((id): Entrant => ({ id, splits: [], ...JUST_STARTED }));
 
-  return [...newcomers, ...results].map(({ id, displayName, status, splits }) => {
+  return [...newcomers, ...results].map(({ id, displayName, status, elapsedS, points, splits }) => {
     const position = (status === 'running' && positions.get(id)) || null;
     const control = course.controls[(position?.lastSeq ?? splits.at(-1)?.[0] ?? 0) - 1];
     return {
       id,
       name: displayName,
       status,
+      elapsedS,
+      points,
       position,
       lastControl: control ? controlLabel(course.type, control) : null,
       stale: !!position && now - position.at > LIVE_STALE_MS,

@@ -1,12 +1,9 @@
-import type { Cue } from '@orienteering/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { AppText, Icon, Row } from '../../components/kit';
 import { recorder } from '../../services/race';
 import { radius, space, themedStyles } from '../../theme';
-
-type Shown = Extract<Cue, { kind: 'punch' | 'scanRefused' }>;
 
 const SHOWN_FOR_MS = 5000;
 
@@ -20,7 +17,7 @@ export function CueBanner(): ReactElement | null {
     () =>
       recorder.onCues((cues) => {
         const cue = cues
-          .filter((each): each is Shown => each.kind === 'punch' || each.kind === 'scanRefused')
+          .filter((each) => each.kind === 'punch' || each.kind === 'scanRefused')
           .at(-1);
         if (!cue) return;
         const isPunch = cue.kind === 'punch';

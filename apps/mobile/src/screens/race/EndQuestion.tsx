@@ -5,10 +5,6 @@ import { AppText, Button, Sheet } from '../../components/kit';
 import { describeMissing } from '../../services/cues';
 import { recorder } from '../../services/race';
 
-export function wouldMispunch(course: RaceCourse, punches: readonly Punch[]): boolean {
-  return course.type !== 'rogaining' && !isComplete(course, punches);
-}
-
 interface EndQuestionProps {
   /** `arrived`: the runner has reached the finish with controls still to get. */
   about: 'finish' | 'arrived' | 'quit';
@@ -21,7 +17,7 @@ interface EndQuestionProps {
 export function EndQuestion({ about, course, punches, onClose }: EndQuestionProps): ReactElement {
   const { t } = useTranslation();
   const isQuit = about === 'quit';
-  const isMispunch = wouldMispunch(course, punches);
+  const isMispunch = course.type !== 'rogaining' && !isComplete(course, punches);
   const outlook = t(isMispunch ? 'race.mispunchWarning' : 'race.clockStops');
   return (
     <Sheet title={t(`race.question.${about}`)} onClose={onClose}>

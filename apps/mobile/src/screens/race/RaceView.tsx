@@ -1,3 +1,4 @@
+import { isComplete, latePenalty } from '@orienteering/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { recorder, type LiveRace } from '../../services/race';
 import { COLUMN_WIDTH, space } from '../../theme';
 import { CueBanner } from './CueBanner';
-import { EndQuestion, wouldMispunch } from './EndQuestion';
+import { EndQuestion } from './EndQuestion';
 import { HoldButton } from './HoldButton';
 import { RaceMap } from './RaceMap';
 import { RaceWarnings } from './RaceWarnings';
@@ -27,6 +28,13 @@ export function RaceView({ race }: { race: LiveRace }): ReactElement {
 
   // Back closes the scanner at most. Leaving would let Android shut the speech engine down.
   useBackButton(() => setScanningAfter(null));
+
+  // A thumb resting on the button must not be enough to throw a race away.
+  function finishOrAsk(): void {
+    const isLosingPoints = latePenalty(course, recorder.nowMs() / 1000) > 0;
+    if (isComplete(course, punches) || isLosingPoints) void recorder.finish();
+    else setAsking('finish');
+  }
 
   const footer = (
     <>
@@ -48,8 +56,7 @@ export function RaceView({ race }: { race: LiveRace }): ReactElement {
         <HoldButton
           label={t('race.holdToFinish')}
           onPress={() => setAsking('finish')}
-          // A thumb resting on the button must not be enough to throw a race away.
-          onHold={wouldMispunch(course, punches) ? () => setAsking('finish') : recorder.finish}
+          onHold={finishOrAsk}
         />
       </Row>
     </>

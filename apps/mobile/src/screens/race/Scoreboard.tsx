@@ -1,31 +1,17 @@
-import { controlPoints, latePenalty, nextControl, requiredPunchCount } from '@orienteering/core';
-import type { Punch, RaceCourse } from '@orienteering/core';
+import { controlPoints, latePenalty, requiredPunchCount } from '@orienteering/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Row } from '../../components/kit';
 import { useTicking } from '../../hooks/useTicking';
-import { i18n } from '../../i18n';
 import { recorder, type LiveRace } from '../../services/race';
 import { COLUMN_WIDTH, space, themedStyles } from '../../theme';
 import { formatElapsed } from '../../utils/format';
-import { RaceBadges } from './RaceBadges';
+import { RaceStatus } from './RaceStatus';
+import { RaceTask } from './RaceTask';
 
 const readElapsedS = (): number => Math.floor(recorder.nowMs() / 1000);
-
-function describeTask(course: RaceCourse, punches: readonly Punch[], elapsedS: number): string {
-  if (course.type === 'rogaining') {
-    const leftS = course.timeLimitMin! * 60 - elapsedS;
-    const time = formatElapsed(Math.abs(leftS));
-    if (leftS >= 0) return i18n.t('race.timeLeft', { time });
-    return i18n.t('race.late', { time, penalty: latePenalty(course, elapsedS) });
-  }
-  const count = requiredPunchCount(course) - punches.length;
-  if (count <= 0) return i18n.t('race.toFinish');
-  const next = nextControl(course, punches);
-  return next ? i18n.t('race.next', { ...next }) : i18n.t('race.toGo', { count });
-}
 
 /** Opaque and bold, to be read at a glance in sunlight. */
 export function Scoreboard({ race }: { race: LiveRace }): ReactElement {
@@ -54,15 +40,8 @@ export function Scoreboard({ race }: { race: LiveRace }): ReactElement {
             <AppText variant="caption">{name}</AppText>
           </View>
         </Row>
-        <AppText
-          variant="title"
-          ink={penalty > 0 ? 'danger' : 'text'}
-          tabular
-          maxFontSizeMultiplier={1.3}
-        >
-          {describeTask(course, punches, elapsedS)}
-        </AppText>
-        <RaceBadges race={race} nowMs={elapsedS * 1000} />
+        <RaceTask race={race} elapsedS={elapsedS} />
+        <RaceStatus race={race} nowMs={elapsedS * 1000} />
       </View>
     </View>
   );
@@ -74,7 +53,6 @@ const useStyles = themedStyles((colors) => ({
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',
-    gap: space.xs,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
