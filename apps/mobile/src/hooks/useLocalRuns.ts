@@ -10,11 +10,6 @@ export function useLocalRuns(): readonly LocalRun[] | null {
   return useMemo(() => runs && runs.filter(({ userId }) => userId === id), [runs, id]);
 }
 
-/** The user's run of an event, if it was recorded on this phone. */
-export function useLocalRun(eventId: string): LocalRun | undefined {
-  return useLocalRuns()?.find((run) => run.eventId === eventId);
-}
-
 /** Runs with something still to upload. */
 export function usePendingRuns(): readonly LocalRun[] {
   return useLocalRuns()?.filter(({ sync }) => sync === 'pending') ?? [];

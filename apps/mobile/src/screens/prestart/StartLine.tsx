@@ -2,29 +2,22 @@ import { isApiError, UnreachableError, WORST_STARTING_ACCURACY_M } from '@orient
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Button,
-  Card,
-  ListRow,
-  Notice,
-  Page,
-  PageScroll,
-  showToast,
-  SwitchRow,
-} from '../../components/kit';
+import { StyleSheet } from 'react-native';
+import { AppText, Button, Notice, Page, PageScroll, showToast } from '../../components/kit';
 import { LocationAccessNotice } from '../../components/LocationAccessNotice';
-import { useAccount, useIsPremium, useServerInfo } from '../../hooks/useAccount';
+import { CourseMapView } from '../../components/map';
+import { useAccount, useServerInfo } from '../../hooks/useAccount';
 import { useAwakeScreen } from '../../hooks/useAwakeScreen';
 import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { useObserved } from '../../hooks/useObserved';
-import { announce } from '../../services/cues';
 import { allowsRacing } from '../../services/location';
 import { isGoodEnoughToStart, recorder, type RunSetup } from '../../services/race';
 import { startSimulatedRace } from '../../services/simulation';
+import { radius } from '../../theme';
 import { describeError } from '../../utils/format';
 import { BatteryGuide } from './BatteryGuide';
-import { OfflineMapCard } from './OfflineMapCard';
+import { OfflineCard } from './OfflineCard';
+import { RaceOptions } from './RaceOptions';
 import { SignalCard } from './SignalCard';
 import { useStartingFix } from './useStartingFix';
 import { useVoiceChoice } from './useVoiceChoice';
@@ -43,7 +36,6 @@ export function StartLine(props: StartLineProps): ReactElement {
   const { t } = useTranslation();
   useAwakeScreen();
   const userId = useAccount().id;
-  const isPremium = useIsPremium();
   const isDemo = !!useServerInfo()?.demo;
   const access = useLocationAccess();
   const fresh = useStartingFix(allowsRacing(access));
@@ -103,38 +95,27 @@ export function StartLine(props: StartLineProps): ReactElement {
             <Button label={t('common.retry')} look="outline" onPress={recorder.restore} />
           </Notice>
         )}
+        <OfflineCard {...race} />
         {allowsRacing(access) && <SignalCard course={race.course} fix={fresh?.fix} />}
         <LocationAccessNotice access={access} />
         {allowsRacing(access) && <BatteryGuide />}
-        <Card>
-          {isLive && (
-            <SwitchRow
-              icon="radio-outline"
-              title={t('prestart.live')}
-              detail={t('prestart.liveDetail')}
-              value={shareLive}
-              onChange={setShareLive}
-            />
-          )}
-          <SwitchRow
-            icon={isPremium ? 'chatbubble-ellipses-outline' : 'diamond-outline'}
-            title={t('prestart.voice')}
-            detail={t(isPremium ? 'prestart.voiceDetail' : 'prestart.voicePremium')}
-            value={voice}
-            onChange={setVoice}
-          />
-          <ListRow
-            icon="volume-high-outline"
-            title={t('prestart.soundCheck')}
-            detail={t('prestart.soundCheckDetail')}
-            trailing={null}
-            onPress={() =>
-              announce({ sound: 'punch', speech: voice ? t('prestart.soundCheck') : '' })
-            }
-          />
-        </Card>
-        <OfflineMapCard {...race} fix={fresh?.fix} />
+        <RaceOptions
+          courseType={race.course.type}
+          voice={[voice, setVoice]}
+          sharing={isLive ? [shareLive, setShareLive] : undefined}
+        />
+        <CourseMapView
+          still
+          course={race.course}
+          map={race.map}
+          position={fresh?.fix}
+          style={styles.map}
+        />
       </PageScroll>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 0, flexShrink: 0, flexBasis: 260, borderRadius: radius.lg },
+});

@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button, Card, Detail, Notice, ProgressBar } from '../../components/kit';
-import { CourseMapView } from '../../components/map';
 import { useCourseTiles } from '../../hooks/useCourseTiles';
-import type { DeviceFix, RunSetup } from '../../services/race';
-import { radius } from '../../theme';
+import type { RunSetup } from '../../services/race';
+import { space } from '../../theme';
 
-type OfflineMapCardProps = Pick<RunSetup, 'title' | 'course' | 'map'> & { fix?: DeviceFix };
+type OfflineCardProps = Pick<RunSetup, 'title' | 'course' | 'map'>;
 
-export function OfflineMapCard({ title, course, map, fix }: OfflineMapCardProps): ReactElement {
+/** Which race this is, and whether all that it needs is on the phone. */
+export function OfflineCard({ title, course, map }: OfflineCardProps): ReactElement {
   const { t } = useTranslation();
   const { status, progress, retry } = useCourseTiles(course, map);
   const message = t(`prestart.tiles.${status}`);
   return (
-    <Card title={title}>
-      <CourseMapView still course={course} map={map} position={fix} style={styles.map} />
+    <Card title={title} style={{ gap: space.sm }}>
       {status === 'failed' ? (
         <Notice tone="warning" message={message}>
           <Button label={t('common.retry')} look="outline" onPress={retry} />
@@ -30,7 +28,3 @@ export function OfflineMapCard({ title, course, map, fix }: OfflineMapCardProps)
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { flexGrow: 0, flexShrink: 0, flexBasis: 170, borderRadius: radius.md },
-});
