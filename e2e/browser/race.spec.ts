@@ -1,6 +1,7 @@
 import type { LatLng } from '@orienteering/core';
-import { at, ORIGIN } from '@orienteering/core/testing';
+import { at, ORIGIN, squareRun } from '@orienteering/core/testing';
 import type { Page } from '@playwright/test';
+import { uploadRun } from '../support/clients.ts';
 import { expect, expectAccessible, publishCourse, register } from './support/index.ts';
 import { test as base, type Person } from './support/index.ts';
 import { finishAt, moveTo, punchAt, resultCard, skipTime } from './support/racing.ts';
@@ -57,7 +58,8 @@ test('acceptance 4: a fix 12 m from control 1 punches it once, and the voice say
   await pass(page, at(195, 0), 6);
 
   await expect(controlCount(page)).toContainText('1/3');
-  await expect(page.getByText('Next: control 2 (102)')).toBeVisible();
+  await expect(page.getByText('Next: 2 (102)')).toBeVisible();
+  await expect(page.getByRole('group', { name: '200 m from the control' })).toBeVisible();
   await expect
     .poll(async () => (await runner.api.getRun({ params: { id } })).punches)
     .toMatchObject([{ seq: 1, method: 'gps', distanceM: 12 }]);
@@ -120,9 +122,14 @@ test('acceptance 9: a race finished offline is pending sync, then appears in Res
   openApp,
 }) => {
   const runner = await newAccount({ name: 'Offline runner' });
-  const event = await publishCourse(await newAccount());
+  const rival = await newAccount({ name: 'Earlier runner' });
+  const event = await publishCourse(rival, {}, { opensAt: Date.now() - 600_000 });
+  await uploadRun(rival, await register(rival, event), squareRun());
   await register(runner, event);
-  const page = await openApp({ as: runner, path: `/event/${event.id}/start` });
+  const page = await openApp({ as: runner, path: `/event/${event.id}` });
+  const rivalsRow = page.getByRole('button', { name: /Earlier runner/ });
+  await expect(rivalsRow).toBeVisible();
+  await page.goto(`/event/${event.id}/start`);
   await startRace(page);
   await punchAt(page, CONTROLS[0], 1);
   await page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -139,14 +146,18 @@ test('acceptance 9: a race finished offline is pending sync, then appears in Res
   await expectAccessible(page);
   await page.getByRole('button', { name: 'View results' }).click();
   await expect(page.getByText('Pending sync').filter({ visible: true }).first()).toBeVisible();
-  const results = () => runner.api.getResults({ params: { id: event.id } });
-  expect(await results()).toMatchObject({ results: [{ status: 'running' }] });
+  await expect(rivalsRow).toBeVisible();
+  async function ownResult() {
+    const { results } = await runner.api.getResults({ params: { id: event.id } });
+    return results.find(({ userId }) => userId === runner.user.id);
+  }
+  expect(await ownResult()).toMatchObject({ status: 'running' });
 
   await page.context().setOffline(false);
   await expect(page.getByText('Pending sync')).toHaveCount(0);
   await expect(page.getByRole('button', { name: /Offline runner/ })).toBeVisible();
   const splits = [1, 2, 3].map((seq) => [seq, expect.any(Number)]);
-  expect(await results()).toMatchObject({ results: [{ status: 'finished', rank: 1, splits }] });
+  expect(await ownResult()).toMatchObject({ status: 'finished', rank: 1, splits });
 });
 
 test('a second tab cannot race until the first is closed, and then carries the race on', async ({

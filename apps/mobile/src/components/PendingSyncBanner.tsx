@@ -1,5 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAction } from '../hooks/useApi';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { usePendingRuns } from '../hooks/useLocalRuns';
 import { outbox } from '../services/race';
 import { Button, Notice } from './kit';
@@ -7,15 +9,10 @@ import { Button, Notice } from './kit';
 /** Shown while the server lacks some of a run: of this event, or by default of any. */
 export function PendingSyncBanner({ eventId }: { eventId?: string }): ReactElement | null {
   const { t } = useTranslation();
-  const [sending, setSending] = useState(false);
+  const isOnline = useIsOnline();
+  const send = useAction(() => outbox.wake());
   const count = usePendingRuns().filter((run) => !eventId || run.eventId === eventId).length;
   if (count === 0) return null;
-
-  async function sendNow(): Promise<void> {
-    setSending(true);
-    await outbox.wake();
-    setSending(false);
-  }
 
   return (
     <Notice
@@ -24,7 +21,14 @@ export function PendingSyncBanner({ eventId }: { eventId?: string }): ReactEleme
       title={t('summary.sync.pending')}
       message={t('summary.sync.pendingMessage', { count })}
     >
-      <Button label={t('summary.sync.sendNow')} look="outline" busy={sending} onPress={sendNow} />
+      {isOnline && (
+        <Button
+          label={t('summary.sync.sendNow')}
+          look="outline"
+          busy={send.isPending}
+          onPress={() => send.mutate()}
+        />
+      )}
     </Notice>
   );
 }

@@ -41,7 +41,8 @@ export function RunMap({
       ref={view}
       {...{ course, map, punchedSeqs, missedSeqs }}
       showPunchCircles={missed.length > 0}
-      nearMisses={missed}
+      // Lines to the controls that the track never came near would cover the map.
+      nearMisses={missed.filter(({ standing }) => standing === 'grantable')}
       // A track is taken to grow, so the server's version of it needs another id.
       tracks={track && [{ id: `run-${track.length}`, color: TRACK_COLORS[1], points: track }]}
       buttons={<FitButton onPress={() => view.current?.fit()} />}

@@ -58,6 +58,13 @@ it('shows a premium user the runner where the scrubber is', async () => {
   });
 });
 
+it("opens another's track beside the user's own, which can be removed", async () => {
+  await renderApp({ arrange: async (stage) => (await withOwnRun(5)(stage)).ownersRun });
+  await userEvent.press(await screen.findByRole('button', { name: 'Remove Runner' }));
+  expect(screen.queryByText('Runner')).toBeNull();
+  expect(screen.getAllByText('Organiser')[0]).toBeOnTheScreen();
+});
+
 it("hides another's track while the user's own race is on", async () => {
   await renderApp({
     async arrange(stage) {

@@ -61,18 +61,9 @@ export function Comparison({ run }: { run: Run }): ReactElement {
           panelShare={0.45}
           fixedPanel
         >
-          {durationMs > 0 && (
+          {durationMs > 0 && isPremium && (
             <View style={styles.replay}>
-              {isPremium ? (
-                <ReplayControls {...{ replay, durationMs }} />
-              ) : (
-                <ListRow
-                  icon="diamond-outline"
-                  title={t('compare.replayTitle')}
-                  detail={t('compare.replayPitch')}
-                  onPress={() => openUpgrade('replay')}
-                />
-              )}
+              <ReplayControls {...{ replay, durationMs }} />
             </View>
           )}
           <ScrollView tabIndex={0} contentContainerStyle={styles.details}>
@@ -89,6 +80,14 @@ export function Comparison({ run }: { run: Run }): ReactElement {
               })}
             </View>
             {invitation()}
+            {durationMs > 0 && !isPremium && (
+              <ListRow
+                icon="diamond-outline"
+                title={t('compare.replayTitle')}
+                detail={t('compare.replayPitch')}
+                onPress={() => openUpgrade('replay')}
+              />
+            )}
             <SplitComparison course={run.course} runners={runners} />
           </ScrollView>
         </MapLayout>

@@ -1,22 +1,12 @@
-import type { Result } from '@orienteering/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Row } from '../../components/kit';
 import { i18n } from '../../i18n';
 import { MAP_COLORS, radius, TOUCH_TARGET } from '../../theme';
-import { formatElapsed, formatLength } from '../../utils/format';
+import { formatLength } from '../../utils/format';
+import { describeResult } from '../results/describeResult';
 import type { Compared } from './useComparison';
-
-export function describeResult({ status, points, elapsedS }: Result): string {
-  return [
-    status !== 'finished' && i18n.t(`common.status.${status}`),
-    points !== null && i18n.t('common.points', { count: points }),
-    elapsedS !== null && formatElapsed(elapsedS),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
 
 function describeTrack({ result, track, retry }: Compared): string {
   if (!track) return i18n.t(retry ? 'compare.track.failed' : 'compare.track.loading');

@@ -13,7 +13,7 @@ import {
 import { useAccount } from '../../hooks/useAccount';
 import { useApiQuery } from '../../hooks/useApi';
 import { matching } from '../../utils/search';
-import { describeResult } from './Legend';
+import { describeResult } from '../results/describeResult';
 
 interface RunnerChoiceProps {
   eventId: string;

@@ -1,7 +1,8 @@
 import { isApiError, LIMITS, type ReplyOf, type Result, type Run } from '@orienteering/core';
 import { useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
-import { apiQuery } from '../../hooks/useApi';
+import { useAccount } from '../../hooks/useAccount';
+import { apiQuery, useApiQuery } from '../../hooks/useApi';
 import { TRACK_COLORS } from '../../theme';
 import type { TimedPoint } from './replay';
 
@@ -26,11 +27,24 @@ function withNamedPoints({ lengthM, points }: ReplyOf<'getTrack'>): Compared['tr
   return { lengthM, points: points.map(([atMs, lat, lon]) => ({ atMs, lat, lon })) };
 }
 
-export function useComparison(run: Run): Comparison {
-  // A runner keeps their slot, and so their colour, when another is removed.
-  const [others, setOthers] = useState<(Result | null)[]>(
-    Array(LIMITS.comparedTracks - 1).fill(null),
+/** The viewer's own run of the same event, once it has ended. */
+function useOwnResult({ id, eventId }: Run): Result | null {
+  const userId = useAccount().id;
+  const { data } = useApiQuery(
+    'getResults',
+    { params: { id: eventId ?? '' } },
+    { enabled: !!eventId },
   );
+  const own = data?.results.find((result) => result.userId === userId);
+  return own && own.id !== id && own.status !== 'running' ? own : null;
+}
+
+/** It opens on the run beside the viewer's own, since that is what people come to compare. */
+export function useComparison(run: Run): Comparison {
+  const own = useOwnResult(run);
+  // A runner keeps their slot, and so their colour, when another is removed.
+  const [chosen, setOthers] = useState<(Result | null)[]>();
+  const others = chosen ?? [own, ...Array<null>(LIMITS.comparedTracks - 2).fill(null)];
   const splits = run.punches.map(({ seq, atMs }): [number, number] => [
     seq,
     Math.floor(atMs / 1000),

@@ -1,14 +1,18 @@
+import { resultSchema } from '@orienteering/core';
 import type { RaceEvent, ReplyOf, Result, User } from '@orienteering/core';
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { useApiQuery } from '../../hooks/useApi';
 import { useLocalRuns } from '../../hooks/useLocalRuns';
+import { documentsOf } from '../../services/documents';
 import type { LocalRun } from '../../services/race';
 import { localRunOf } from '../events/localRun';
 
 const REFRESH_MS = 10_000;
+/** A whole table can run to megabytes, and would crowd out the events saved for racing offline. */
+const ROWS_KEPT_OFFLINE = 100;
 
 export interface Standing extends Result {
   /** Set when the row is this phone's own record, in place of the server's. */
@@ -18,6 +22,23 @@ export interface Standing extends Result {
 function fromLocalRun(run: LocalRun, { displayName }: User): Standing {
   const unjudged = { finishedAt: null, rank: null, provisional: false, adjusted: false };
   return { ...run, ...unjudged, displayName, notes: [], splits: [], localSync: run.sync };
+}
+
+/** The server's table or, until that comes, the top of the last one seen. */
+function useTable(eventId: string, fetched: Result[] | undefined): Result[] | undefined {
+  const userId = useAccount().id;
+  const name = `results/${eventId}`;
+
+  useEffect(() => {
+    const kept = fetched?.filter(
+      (row, index) => index < ROWS_KEPT_OFFLINE || row.userId === userId,
+    );
+    if (kept) documentsOf(userId).write(name, kept);
+  }, [fetched, userId, name]);
+  return useMemo(
+    () => fetched ?? documentsOf(userId).read(name, resultSchema.array()),
+    [fetched, userId, name],
+  );
 }
 
 interface Standings {
@@ -35,7 +56,7 @@ export function useStandings(event: RaceEvent): Standings {
     { params: { id: event.id } },
     { refetchInterval: useIsFocused() && REFRESH_MS },
   );
-  const results = query.data?.results;
+  const results = useTable(event.id, query.data?.results);
 
   const standings = useMemo(() => {
     const table = results ?? [];

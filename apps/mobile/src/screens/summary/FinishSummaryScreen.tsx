@@ -6,6 +6,7 @@ import { missesWorthShowing } from '../../components/NearMissRow';
 import { RunMap, type RunMapHandle } from '../../components/RunMap';
 import { SplitsTable } from '../../components/SplitsTable';
 import { StravaUploadButton } from '../../components/StravaUploadButton';
+import { useIsPremium } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/routes';
 import { MissesCard } from './MissesCard';
 import { ResultCard } from './ResultCard';
@@ -15,8 +16,9 @@ import { useRunReport } from './useRunReport';
 export function FinishSummaryScreen(props: ScreenProps<'FinishSummary'>): ReactElement {
   const { runId } = props.route.params;
   const { t } = useTranslation();
+  const isPremium = useIsPremium();
   const map = useRef<RunMapHandle>(null);
-  const { report, local, source } = useRunReport(runId);
+  const { report, local, isOnServer, source } = useRunReport(runId);
   const { course, nearMisses, status } = report ?? {};
   const misses = useMemo(
     () => (course && nearMisses && status !== 'dnf' ? missesWorthShowing(course, nearMisses) : []),
@@ -57,6 +59,14 @@ export function FinishSummaryScreen(props: ScreenProps<'FinishSummary'>): ReactE
               {...{ runId, report, misses }}
               sync={local?.sync}
               onShow={(miss) => map.current?.show(miss)}
+            />
+          )}
+          {isOnServer && (
+            <Button
+              label={t(isPremium ? 'summary.replay' : 'compare.title')}
+              look="outline"
+              icon={isPremium ? 'play-outline' : 'git-compare-outline'}
+              onPress={() => props.navigation.navigate('TrackCompare', { runId })}
             />
           )}
           {local?.sync !== 'refused' && (

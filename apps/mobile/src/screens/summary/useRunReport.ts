@@ -34,6 +34,7 @@ function reportOn({ setup, startedAt, evidence }: RecordedRun): RunReport {
 interface RunReading {
   report?: RunReport;
   local?: LocalRun;
+  isOnServer: boolean;
   /** The query to show in place of a report that is not there. */
   source: UseQueryResult<unknown>;
 }
@@ -66,7 +67,7 @@ export function useRunReport(runId: string): RunReading {
   const review = useApiQuery('getReview', input, { enabled: hasEnded && !run.provisional }).data;
 
   if (!run || (local && !hasEnded)) {
-    return { report: own, local, source: local ? ownQuery : runQuery };
+    return { report: own, local, isOnServer, source: local ? ownQuery : runQuery };
   }
   const nearMisses = review?.nearMisses ?? (run.adjusted ? undefined : own?.nearMisses);
   const report = {
@@ -74,5 +75,5 @@ export function useRunReport(runId: string): RunReading {
     track: run.provisional ? (own?.track ?? track) : (track ?? own?.track),
     nearMisses: nearMisses ?? NO_MISSES,
   };
-  return { report, local, source: runQuery };
+  return { report, local, isOnServer, source: runQuery };
 }
