@@ -2,6 +2,7 @@ import type { Api, CourseDraft } from '@orienteering/core';
 import { describe, test } from 'vitest';
 import { createFakeServer } from '../../../apps/mobile/src/services/api/fake/index.ts';
 import { createHttpApi } from '../../../apps/mobile/src/services/api/httpApi.ts';
+import { createLink } from '../../../apps/server/src/magicLinks/links.ts';
 import { openFor, publish, type Person } from '../../../apps/server/test/support/racing.ts';
 import { startServer } from '../../../apps/server/test/support/server.ts';
 
@@ -11,6 +12,8 @@ export { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../apps/server/test/support/se
 export interface Backend {
   clock: { now: number };
   connect(token: string | null): Api;
+  /** The token of a new sign-in link to this address. */
+  mailLink(email: string): Promise<string>;
   addUser(options?: { name?: string; premium?: boolean }): Promise<Person>;
 }
 
@@ -22,6 +25,8 @@ const BACKENDS: Record<string, () => Promise<Backend>> = {
     return {
       clock: server.clock,
       connect,
+      mailLink: async (email) =>
+        new URL(await createLink(server, email)).searchParams.get('token')!,
       async addUser(options) {
         const { id, token } = await server.addUser(options);
         return { id, api: connect(token) };
@@ -34,6 +39,10 @@ const BACKENDS: Record<string, () => Promise<Backend>> = {
     return {
       clock,
       connect: fake.connect,
+      async mailLink(email) {
+        await fake.connect(null).sendMagicLink({ body: { email } });
+        return fake.lastMagicLinkToken()!;
+      },
       async addUser(options) {
         const { user, token } = fake.addUser(options);
         return { id: user.id, api: fake.connect(token) };

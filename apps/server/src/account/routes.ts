@@ -1,4 +1,4 @@
-import { ACKNOWLEDGED, ApiError, routes, type Session } from '@orienteering/core';
+import { ACKNOWLEDGED, routes, wrongPassword, type Session } from '@orienteering/core';
 import {
   countAttempt,
   limitFailures,
@@ -31,17 +31,16 @@ export const SIGN_UPS_PER_CLIENT: AttemptLimit = {
 };
 
 async function signIn({ db, now }: Context, email: string, password: string): Promise<Session> {
-  const wrong = new ApiError('wrong_password', 'Wrong e-mail address or password.');
   const withEmail = (from: typeof db) =>
     from.selectFrom('users').select(['id', 'password_hash']).where('email', '=', email);
   const user = await withEmail(db).executeTakeFirst();
-  if (!(await isRightPassword(user?.password_hash ?? null, password))) throw wrong;
+  if (!(await isRightPassword(user?.password_hash ?? null, password))) throw wrongPassword();
 
   return transact(db, async (tx) => {
     // A password that was revoked while it was being checked must not leave a token behind.
     await lockUser(tx, user!.id, now());
     const current = await withEmail(tx).executeTakeFirst();
-    if (current?.password_hash !== user!.password_hash) throw wrong;
+    if (current?.password_hash !== user!.password_hash) throw wrongPassword();
     return openSession(tx, user!.id, 'password', now());
   });
 }

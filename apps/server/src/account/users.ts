@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, planAt, type Plan, type Session, type User } from '@orienteering/core';
-import type { SignInMethod, UserRow } from '../auth/tables.ts';
+import { emailTaken, planAt, signedOut } from '@orienteering/core';
+import type { Plan, Session, SignInMethod, User } from '@orienteering/core';
+import type { UserRow } from '../auth/tables.ts';
 import { issueToken } from '../auth/tokens.ts';
 import type { Db } from '../db/tables.ts';
 
 type NewUser = Pick<UserRow, 'email' | 'display_name'> & Partial<UserRow>;
-
-const gone = (): ApiError => new ApiError('signed_out', 'This account no longer exists.');
 
 /** Gives the new user's id. */
 export async function createUser(db: Db, user: NewUser, now: number): Promise<string> {
@@ -15,8 +14,7 @@ export async function createUser(db: Db, user: NewUser, now: number): Promise<st
     .values({ id: randomUUID(), created_at: now, ...user })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('id')
-    .executeTakeFirst();
-  if (!created) throw new ApiError('email_taken', 'This address already has an account.');
+    .executeTakeFirstOrThrow(emailTaken);
   return created.id;
 }
 
@@ -27,7 +25,7 @@ export async function loadUser(db: Db, id: string, now: number): Promise<User> {
     .selectAll('users')
     .select('strava_links.user_id as strava_user_id')
     .where('users.id', '=', id)
-    .executeTakeFirstOrThrow(gone);
+    .executeTakeFirstOrThrow(signedOut);
   return {
     id,
     email: row.email,
@@ -61,6 +59,6 @@ export async function lockUser(tx: Db, id: string, now: number): Promise<Plan> {
     .set((eb) => ({ created_at: eb.ref('created_at') }))
     .where('id', '=', id)
     .returning('premium_until')
-    .executeTakeFirstOrThrow(gone);
+    .executeTakeFirstOrThrow(signedOut);
   return planAt(premium_until, now);
 }

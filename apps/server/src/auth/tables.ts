@@ -1,3 +1,5 @@
+import type { SignInMethod } from '@orienteering/core';
+
 export interface UserRow {
   id: string;
   email: string;
@@ -8,8 +10,6 @@ export interface UserRow {
   premium_until: number | null;
   created_at: number;
 }
-
-export type SignInMethod = 'password' | 'link';
 
 export interface AuthTables {
   users: UserRow;

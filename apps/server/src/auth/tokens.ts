@@ -1,20 +1,19 @@
-import { planAt, type Plan } from '@orienteering/core';
+import { planAt, type Plan, type SignIn, type SignInMethod } from '@orienteering/core';
 import type { Context } from '../context.ts';
 import { precompile } from '../db/precompile.ts';
 import type { Db } from '../db/tables.ts';
 import { digestOf, randomSecret } from '../random.ts';
-import type { SignInMethod } from './tables.ts';
 
 const DAY_MS = 24 * 3_600_000;
 
 /** Counted from its last use, to the day. */
-export const TOKEN_LIFE_MS = 90 * DAY_MS;
+const TOKEN_LIFE_MS = 90 * DAY_MS;
 
 /** Whoever holds a live token. */
 export interface Caller {
   id: string;
   plan: Plan;
-  token: { hash: string; method: SignInMethod; createdAt: number };
+  token: SignIn & { hash: string };
 }
 
 export async function issueToken(

@@ -69,7 +69,7 @@ export async function takeAppleTransaction(
 }
 
 /** Whatever its type, a notification carries the subscription as it now stands. */
-export type AppleNews = z.output<typeof notificationSchema>['data'];
+type AppleNews = z.output<typeof notificationSchema>['data'];
 
 export async function openAppleNotification(context: Context, jws: string): Promise<AppleNews> {
   return (await openSigned(context, jws, notificationSchema)).data;

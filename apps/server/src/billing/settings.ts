@@ -24,7 +24,6 @@ const appleGroup = z.object({
   APPLE_BUNDLE_ID: z.string(),
   APPLE_ROOT_CERT_FILE: fileHolding("Apple's root certificate", (der) => new X509Certificate(der)),
 });
-export type AppleSettings = z.output<typeof appleGroup>;
 
 const googleGroup = z.object({
   GOOGLE_PLAY_PACKAGE: z.string(),

@@ -6,6 +6,7 @@ import {
   LIMITS,
   refuseIfNeeded,
   requireNeverPublished,
+  restoredCourse,
   routes,
   type Course,
 } from '@orienteering/core';
@@ -82,8 +83,8 @@ export const serveCourses: Area = (app, context) => {
     changeCourse(call, async (turn, course) => {
       if (course.status !== 'archived') return course;
       await requireFreeSlot(turn, course.type);
-      const status = (await countEventsOf(turn.tx, course.id)) > 0 ? 'published' : 'draft';
-      return saveCourse(turn.tx, { ...course, status, updatedAt: turn.now });
+      const eventCount = await countEventsOf(turn.tx, course.id);
+      return saveCourse(turn.tx, restoredCourse(course, eventCount, turn.now));
     }),
   );
 };

@@ -1,6 +1,7 @@
 import {
   isMember,
   notFound,
+  opensEvent,
   requireNotRemoved,
   requireNotStarted,
   requireRoomToRegister,
@@ -23,7 +24,6 @@ interface EventKey {
   code: string;
 }
 
-/** Those who are already in need no code, so a screen that still shows the old one works. */
 async function unlock(
   reader: Reader,
   userId: string,
@@ -32,7 +32,7 @@ async function unlock(
   const event = id
     ? await findEvent(reader, userId, 'id', id)
     : /^\w+$/.test(code) && (await findEvent(reader, userId, 'code', code));
-  if (!event || (event.code !== code && !isMember(event))) throw notFound('code');
+  if (!event || !opensEvent(code, event)) throw notFound('code');
 
   const removal = await reader.db
     .selectFrom('removals')

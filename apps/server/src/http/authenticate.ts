@@ -1,4 +1,4 @@
-import { ApiError } from '@orienteering/core';
+import { signedOut } from '@orienteering/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { findCaller, type Caller } from '../auth/tokens.ts';
 import type { Context } from '../context.ts';
@@ -14,7 +14,7 @@ declare module 'fastify' {
 }
 
 export function callerOf({ caller }: FastifyRequest): Caller {
-  if (!caller) throw new ApiError('signed_out', 'Sign in to go on.');
+  if (!caller) throw signedOut();
   return caller;
 }
 

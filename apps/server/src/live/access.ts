@@ -1,12 +1,11 @@
 import { ApiError, isMember, notFound, planAt, refuseIfNeeded } from '@orienteering/core';
-import { requireOwnRaceOver, shownStatus } from '@orienteering/core';
+import { requireOwnRaceOver, shownStatus, signedOut } from '@orienteering/core';
 import type { Context } from '../context.ts';
 import { TRACKED_STATUSES } from './positions.ts';
 
 // Access is read afresh for every batch, for all its sockets at once. So a sign-out, a removal or
 // a lapse takes effect before the next position, whichever process it happened on.
 
-export const signedOut = (): ApiError => new ApiError('signed_out', 'Sign in to go on.');
 const liveIsOff = (): ApiError => new ApiError('forbidden', 'Live tracking is off for this event.');
 
 function signedInUsers({ db, now }: Context, tokenHashes: string[]) {

@@ -1,8 +1,8 @@
-import { ApiError, liveClientMessageSchema, type LiveClientMessage } from '@orienteering/core';
+import { ApiError, liveClientMessageSchema, signedOut } from '@orienteering/core';
+import type { LiveClientMessage } from '@orienteering/core';
 import type { RawData, WebSocket } from 'ws';
 import { findCaller } from '../auth/tokens.ts';
 import type { Context } from '../context.ts';
-import { signedOut } from './access.ts';
 import type { LiveHub } from './hub.ts';
 import { encodeFrame, refuse, sendFrame, type Peer } from './peer.ts';
 

@@ -1,18 +1,17 @@
-import { ApiError, type Session } from '@orienteering/core';
+import { deadLink, linkExpiry, linkRevokesAccess, requireDisplayName } from '@orienteering/core';
+import type { Session } from '@orienteering/core';
 import { createUser, openSession } from '../account/users.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/tables.ts';
 import { transact } from '../db/transact.ts';
 import { digestOf, randomSecret } from '../random.ts';
 
-export const LINK_LIFE_MIN = 15;
-
 /** Never looks at the accounts, so that nothing about it can say who has one. */
 export async function createLink({ db, settings, now }: Context, email: string): Promise<string> {
   const token = randomSecret();
   await db
     .insertInto('magic_links')
-    .values({ hash: digestOf(token), email, expires_at: now() + LINK_LIFE_MIN * 60_000 })
+    .values({ hash: digestOf(token), email, expires_at: linkExpiry(now()) })
     .execute();
   return `${settings.publicUrl}/magic?token=${token}`;
 }
@@ -31,9 +30,15 @@ async function spend(tx: Db, token: string, now: number): Promise<string> {
     .returningAll()
     .execute();
   const link = spent.find((row) => row.hash === hash);
-  if (!link)
-    throw new ApiError('bad_link', 'This link has expired or been used. Ask for a new one.');
+  if (!link) throw deadLink();
   return link.email;
+}
+
+async function revokeAccess(tx: Db, userId: string): Promise<void> {
+  await tx.updateTable('users').set({ password_hash: null }).where('id', '=', userId).execute();
+  await tx.deleteFrom('tokens').where('user_id', '=', userId).execute();
+  // A stranger's link would send the tracks to them.
+  await tx.deleteFrom('strava_links').where('user_id', '=', userId).execute();
 }
 
 /** A refusal undoes the transaction, which leaves the link unspent. */
@@ -47,31 +52,22 @@ export function redeemLink(
     const email = await spend(tx, token, now);
     const user = await tx
       .selectFrom('users')
-      .select(['id', 'email_verified_at'])
+      .select(['id', 'email_verified_at as emailVerifiedAt'])
       .where('email', '=', email)
       .executeTakeFirst();
 
     if (!user) {
-      const message = 'Enter a name.';
-      if (!displayName)
-        throw new ApiError('invalid', message, { fields: { displayName: message } });
-      const newUser = { email, display_name: displayName, email_verified_at: now };
-      return openSession(tx, await createUser(tx, newUser, now), 'link', now);
+      const display_name = requireDisplayName(displayName);
+      const id = await createUser(tx, { email, display_name, email_verified_at: now }, now);
+      return openSession(tx, id, 'link', now);
     }
 
-    if (user.email_verified_at === null) {
-      // Anyone could have signed up with this address before its owner came.
-      const distrusted = user.id !== signedInId;
-      await tx
-        .updateTable('users')
-        .set({ email_verified_at: now, ...(distrusted && { password_hash: null }) })
-        .where('id', '=', user.id)
-        .execute();
-      // Their Strava link would send the owner's tracks to them.
-      for (const table of distrusted ? (['tokens', 'strava_links'] as const) : []) {
-        await tx.deleteFrom(table).where('user_id', '=', user.id).execute();
-      }
-    }
+    if (linkRevokesAccess(user, signedInId)) await revokeAccess(tx, user.id);
+    await tx
+      .updateTable('users')
+      .set({ email_verified_at: user.emailVerifiedAt ?? now })
+      .where('id', '=', user.id)
+      .execute();
     return openSession(tx, user.id, 'link', now);
   });
 }

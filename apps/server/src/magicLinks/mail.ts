@@ -1,9 +1,8 @@
-import { ApiError } from '@orienteering/core';
+import { ApiError, LINK_LIFE_MIN } from '@orienteering/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { createTransport } from 'nodemailer';
 import { OUTBOUND_TIMEOUT_MS } from '../http/outbound.ts';
 import type { Settings } from '../settings.ts';
-import { LINK_LIFE_MIN } from './links.ts';
 
 export async function mailLink(
   { SMTP_URL, MAIL_FROM }: NonNullable<Settings['magicLinks']>,

@@ -1,4 +1,4 @@
-import { ACKNOWLEDGED, ApiError, routes } from '@orienteering/core';
+import { ACKNOWLEDGED, ApiError, requireFreshLink, routes } from '@orienteering/core';
 import { countAttempt, QUARTER_HOUR_MS } from '../auth/attempts.ts';
 import { hashPassword } from '../auth/passwords.ts';
 import { transact } from '../db/transact.ts';
@@ -33,9 +33,7 @@ export const serveMagicLinks: Area = (app, context) => {
   mount(app, routes.redeemMagicLink, ({ body, caller }) => redeemLink(context, body, caller?.id));
 
   mount(app, routes.setPassword, async ({ body, caller: { id, token } }) => {
-    if (token.method !== 'link' || context.now() > token.createdAt + QUARTER_HOUR_MS) {
-      throw new ApiError('forbidden', 'To set a password, first sign in with a new e-mail link.');
-    }
+    requireFreshLink(token, context.now());
     const password_hash = await hashPassword(body.password);
     await transact(db, async (tx) => {
       await tx.updateTable('users').set({ password_hash }).where('id', '=', id).execute();

@@ -22,6 +22,11 @@ export function isMember({ isOwner, isFollower, myRun }: EventRole): boolean {
   return isOwner || isFollower || myRun !== null;
 }
 
+/** Those who are already in need no code, so a screen that still shows the old one works. */
+export function opensEvent(code: string, event: EventRole & { code: string }): boolean {
+  return code === event.code || isMember(event);
+}
+
 export function requireOwner({ isOwner }: Pick<EventRole, 'isOwner'>): void {
   if (!isOwner) throw new ApiError('forbidden', "Only the event's organiser can do this.");
 }

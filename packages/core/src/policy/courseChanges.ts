@@ -39,6 +39,10 @@ export function editedCourse(
   return { ...course, ...draft, controls, version: course.version + 1, updatedAt: now };
 }
 
+export function restoredCourse(course: Course, eventCount: number, now: number): Course {
+  return { ...course, status: eventCount > 0 ? 'published' : 'draft', updatedAt: now };
+}
+
 const COPY_SUFFIX = ' (copy)';
 
 /** With no ids, so that saving it makes new controls and new secrets. */

@@ -4,4 +4,5 @@ export * from './eventChanges.ts';
 export * from './listOrder.ts';
 export * from './review.ts';
 export * from './runRecord.ts';
+export * from './signIn.ts';
 export * from './standing.ts';
