@@ -1,7 +1,6 @@
-import swagger from '@fastify/swagger';
 import { ApiError, SERVER_TIME_HEADER } from '@orienteering/core';
 import Fastify, { LogController, type FastifyInstance, type RouteOptions } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import { serveAccount } from './account/routes.ts';
 import { serveBilling } from './billing/routes.ts';
 import type { Context } from './context.ts';
@@ -11,14 +10,14 @@ import { serveDemoQrCodes } from './demo/qrCodes.ts';
 import { serveEvents } from './events/routes.ts';
 import { authenticateRequests } from './http/authenticate.ts';
 import { sendError } from './http/errors.ts';
-import { serveMeta } from './http/meta.ts';
 import { addSecurityHeaders, limitRequestRate } from './http/protections.ts';
 import { compileValidator } from './http/validation.ts';
 import { serveWebApp } from './http/webApp.ts';
-import { serveInfo } from './info.ts';
 import { serveLive } from './live/routes.ts';
 import { serveMagicLinks } from './magicLinks/routes.ts';
 import { serveMaps } from './maps/routes.ts';
+import { describeRoutes } from './meta/openApi.ts';
+import { serveMeta } from './meta/routes.ts';
 import { servePlaces } from './places/routes.ts';
 import { serveRuns } from './runs/routes.ts';
 import { serveStrava } from './strava/routes.ts';
@@ -26,7 +25,6 @@ import { sweepRegularly } from './sweep.ts';
 
 const AREAS = [
   serveMeta,
-  serveInfo,
   serveAccount,
   serveMagicLinks,
   serveCourses,
@@ -64,6 +62,7 @@ export async function buildApp(
     requestTimeout: 10 * 60_000,
   });
   if (onRoute) app.addHook('onRoute', onRoute);
+  app.removeContentTypeParser('text/plain');
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
@@ -83,15 +82,7 @@ export async function buildApp(
   await addSecurityHeaders(app, settings);
   authenticateRequests(app, context);
   await limitRequestRate(app, settings);
-  await app.register(swagger, {
-    transform: jsonSchemaTransform,
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'GPS Orienteering', version: '1' },
-      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
-      security: [{ token: [] }],
-    },
-  });
+  await describeRoutes(app);
   for (const serve of AREAS) await app.register(async (scope) => serve(scope, context));
   return app;
 }

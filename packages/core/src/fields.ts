@@ -3,7 +3,10 @@ import { z } from 'zod';
 export const idSchema = z.string().regex(/^[\w-]{1,36}$/, 'This is not an id.');
 
 /** Milliseconds since 1970 in UTC, up to the year 9999. */
-export const instantSchema = z.int().min(0).max(253_402_300_799_999);
+export const instantSchema = z
+  .int('Give a date as milliseconds since 1970.')
+  .min(0)
+  .max(253_402_300_799_999);
 
 export const latLngShape = {
   lat: z.number().min(-90).max(90),

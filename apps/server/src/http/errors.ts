@@ -4,8 +4,13 @@ import { TooManyAttempts } from '../auth/attempts.ts';
 
 /** The database is restarting, busy, full or out of reach: the same request may work later. */
 const PASSING_FAULT =
-  /^(SQLITE_(BUSY|FULL|IOERR)|ECONN|EPIPE|ETIMEDOUT|08\w{3}$|40\w{3}$|53\w{3}$|57P0\d$)/;
+  /^(SQLITE_(BUSY|FULL|IOERR)|E(CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH)|08\w{3}$|40\w{3}$|53\w{3}$|57P0\d$)/;
 const LOST_CONNECTION = /^Connection terminated|is not queryable|timeout exceeded when trying to/;
+
+const BODY_FAULTS: Record<string, string> = {
+  FST_ERR_CTP_EMPTY_JSON_BODY: 'The body is empty. Send JSON, or leave out the content type.',
+  FST_ERR_CTP_INVALID_JSON_BODY: 'The body is not valid JSON.',
+};
 
 function refusalOfFields(issues: NonNullable<FastifyError['validation']>): ApiError {
   const dotted = (pointer: string): string => pointer.slice(1).replaceAll('/', '.');
@@ -21,8 +26,13 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
     const limit = kilobytes < 1024 ? `${kilobytes} kB` : `${kilobytes / 1024} MB`;
     return new ApiError('too_large', `This request may hold at most ${limit}.`);
   }
-  if (status === 415) return new ApiError('unsupported_type', 'This content type is not accepted.');
-  if (status < 500) return new ApiError('invalid', 'The request is malformed.');
+  if (status === 415) {
+    const message = 'Send the body as application/json, or as the type that /openapi.json names.';
+    return new ApiError('unsupported_type', message);
+  }
+  if (status < 500) {
+    return new ApiError('invalid', BODY_FAULTS[error.code] ?? 'The request is malformed.');
+  }
 
   // A driver's error also carries the values of the row at fault, which must stay out of the log.
   request.log.error({ route: request.routeOptions.url, code: error.code, stack: error.stack });
