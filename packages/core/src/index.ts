@@ -10,6 +10,7 @@ export * from './events/window.ts';
 export * from './fields.ts';
 export * from './geo/coordinates.ts';
 export * from './geo/distance.ts';
+export * from './geo/mercator.ts';
 export * from './limits.ts';
 export * from './plans.ts';
 export * from './policy/index.ts';

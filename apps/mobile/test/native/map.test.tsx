@@ -1,4 +1,4 @@
-import { distanceM, type CourseMap } from '@orienteering/core';
+import { boundsOf, distanceM, type CourseMap } from '@orienteering/core';
 import { at, controlsAt, squareDraft } from '@orienteering/core/testing';
 import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
@@ -15,7 +15,6 @@ import { fromCoordinate, toCoordinate } from '../../src/components/map/surface/p
 import { NativeShape } from '../../src/components/map/surface/phone/NativeShape';
 import { clearTiles } from '../../src/services/tiles';
 import { shelf } from '../../src/services/tiles/shelf';
-import { boundsOf } from '../../src/utils/mercator';
 
 const COURSE = squareDraft();
 const OWN_MAP = {

@@ -1,4 +1,4 @@
-import { distanceM, type LatLng } from '@orienteering/core';
+import { boundsOf, distanceM, type LatLng } from '@orienteering/core';
 import { at, controlsAt, ORIGIN, squareDraft } from '@orienteering/core/testing';
 import { describe, expect, it } from 'vitest';
 import {
@@ -17,7 +17,6 @@ import { drawTrack } from '../../src/components/map/scene/tracks';
 import type { DrawnCourse } from '../../src/components/map/types';
 import { tileSourcesOf } from '../../src/services/tiles/sources';
 import { MAP_COLORS } from '../../src/theme/mapColors';
-import { boundsOf } from '../../src/utils/mercator';
 
 const PHONE = { width: 390, height: 500 };
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };

@@ -1,5 +1,6 @@
 import { ApiError } from '../api/errors.ts';
-import type { LatLng } from '../geo/distance.ts';
+import { RADIANS_PER_DEGREE, type LatLng } from '../geo/distance.ts';
+import { longitudeNear } from '../geo/mercator.ts';
 import { LIMITS } from '../limits.ts';
 import { openKmz, type Kmz } from './kmz.ts';
 import { quote, refuseFile, refuseIfOver } from './refusal.ts';
@@ -19,7 +20,6 @@ const MOST_OVERLAYS = 1000;
 const MOST_KML_BYTES = 2 ** 20;
 /** Web Mercator ends here. */
 const HIGHEST_LATITUDE = 85;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const KMZ_ADVICE = 'Export the georeferenced map as a KMZ with JPEG or PNG images.';
 
 /** The box is turned anticlockwise about its centre, on the ground and not in degrees. */
@@ -71,10 +71,7 @@ function toOverlay(overlay: XmlElement, kmz: Kmz, nearLon: number): MapOverlay {
   if (!image) refuseFile(`The image ${quote(href)} is not inside the KMZ. ${KMZ_ADVICE}`);
 
   const stated = cornersOf(overlay);
-  const corners = stated.map(({ lat, lon }) => ({
-    lat,
-    lon: lon - 360 * Math.round((lon - nearLon) / 360),
-  }));
+  const corners = stated.map(({ lat, lon }) => ({ lat, lon: longitudeNear(lon, nearLon) }));
   const inRange = ({ lat, lon }: LatLng) =>
     Math.abs(lat) <= HIGHEST_LATITUDE && Math.abs(lon) < 360;
   if (stated.length < 4 || !stated.every(inRange) || !isConvex(corners)) {

@@ -17,7 +17,7 @@ const EQUATORIAL_RADIUS_M = 6_378_137;
 const FLATTENING = 1 / 298.257223563;
 const ECCENTRICITY_SQUARED = FLATTENING * (2 - FLATTENING);
 const MEAN_DIAMETER_M = 2 * 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function toEarthPoint({ lat, lon }: LatLng): EarthPoint {
   const sinLat = Math.sin(lat * RADIANS_PER_DEGREE);

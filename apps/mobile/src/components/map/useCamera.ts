@@ -1,8 +1,7 @@
-import type { LatLng } from '@orienteering/core';
+import { clamp, cornersOf, type LatLng } from '@orienteering/core';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { RefObject } from 'react';
 import type { TileSources } from '../../services/tiles/sources';
-import { clamp, cornersOf } from '../../utils/mercator';
 import { cameraFitting, cameraOn, visibleCentre, ZOOM } from './scene/camera';
 import type { Camera, Size } from './scene/camera';
 import type { SurfaceHandle } from './surface/types';

@@ -1,5 +1,4 @@
-import type { LatLng } from '@orienteering/core';
-import { longitudeNear } from '../../utils/mercator';
+import { longitudeNear, type LatLng } from '@orienteering/core';
 import { createStore, type Observable } from '../../utils/store';
 
 export interface TimedPoint extends LatLng {

@@ -1,5 +1,5 @@
-import { coursePath, offsetBy, type Bounds, type RaceCourse } from '@orienteering/core';
-import { boundsOf, cornersOf } from '../../utils/mercator';
+import { boundsOf, cornersOf, coursePath, offsetBy } from '@orienteering/core';
+import type { Bounds, RaceCourse } from '@orienteering/core';
 import { listSources, tilesIn, type Tile, type TileSource, type TileSources } from './sources';
 
 export type CourseLayout = Pick<RaceCourse, 'id' | 'start' | 'finish'> & {

@@ -1,6 +1,5 @@
-import { BASE_TILE_PATH, MAP_TILE_PATH } from '@orienteering/core';
-import type { Bounds, CourseMap, ServerInfo } from '@orienteering/core';
-import { clamp, cornersOf, project, TILE_PX } from '../../utils/mercator';
+import { BASE_TILE_PATH, MAP_TILE_PATH, tileSpan } from '@orienteering/core';
+import type { Bounds, CourseMap, ServerInfo, TileAddress } from '@orienteering/core';
 
 export interface TileSource {
   /** Also its folder in the cache. */
@@ -17,11 +16,8 @@ export interface TileSources {
   own: TileSource | null;
 }
 
-export interface Tile {
+export interface Tile extends TileAddress {
   source: TileSource;
-  z: number;
-  x: number;
-  y: number;
 }
 
 export const BASE_SOURCE_ID = 'base';
@@ -52,18 +48,10 @@ export function tilePath({ source, z, x, y }: Tile): string {
   return source.path.replace(':z/:x/:y', `${z}/${x}/${y}`);
 }
 
-function tileBox(bounds: Bounds, z: number): Record<'left' | 'top' | 'right' | 'bottom', number> {
-  const [northWest, southEast] = cornersOf(bounds);
-  const [from, to] = [project(northWest, z), project(southEast, z)];
-  const row = (y: number): number => clamp(Math.floor(y / TILE_PX), 0, 2 ** z - 1);
-  const column = (x: number): number => Math.floor(x / TILE_PX);
-  return { left: column(from.x), top: row(from.y), right: column(to.x), bottom: row(to.y) };
-}
-
 /** The source's tiles that touch an area, one at a time, since a wide area has millions. */
 export function* tilesIn(source: TileSource, area: Bounds, z: number): Generator<Tile> {
-  const wanted = tileBox(area, z);
-  const covered = tileBox(source.bounds, z);
+  const wanted = tileSpan(area, z);
+  const covered = tileSpan(source.bounds, z);
   const columns = 2 ** z;
   covered.right = Math.min(covered.right, covered.left + columns - 1);
   const bottom = Math.min(wanted.bottom, covered.bottom);

@@ -1,10 +1,9 @@
-import type { ServerInfo } from '@orienteering/core';
+import type { ServerInfo, TileAddress } from '@orienteering/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { serviceFailed } from '../../http/outbound.ts';
 import type { Settings } from '../../settings.ts';
 import { imageTypeOf } from '../imageType.ts';
 import { isTileUrl } from '../settings.ts';
-import type { TileAddress } from '../tiling/mercator.ts';
 import { pmtilesSource } from './pmtilesSource.ts';
 import type { TileSource } from './source.ts';
 import { urlSource } from './urlSource.ts';

@@ -1,5 +1,4 @@
-import type { TileRange } from '@orienteering/core';
-import type { TileAddress } from '../tiling/mercator.ts';
+import type { TileAddress, TileRange } from '@orienteering/core';
 
 export interface TileSource {
   range: TileRange;

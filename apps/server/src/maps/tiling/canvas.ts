@@ -1,5 +1,5 @@
+import { project, TILE_PX, unproject, worldPx, type TileAddress } from '@orienteering/core';
 import type { Corners } from '@orienteering/core/formats';
-import { latOfRow, lonOfColumn, TILE_PIXELS, type TileAddress } from './mercator.ts';
 
 /** A tile's pixels as RGBA, with the colours premultiplied so that edges blend without fringes. */
 export type Canvas = Uint8ClampedArray;
@@ -16,7 +16,7 @@ export interface Sheet {
 const BLEED_PIXELS = 0.5;
 
 export function blankCanvas(): Canvas {
-  return new Uint8ClampedArray(TILE_PIXELS * TILE_PIXELS * 4);
+  return new Uint8ClampedArray(TILE_PX * TILE_PX * 4);
 }
 
 /** Blends the four pixels around a point of the sheet over one pixel of the canvas. */
@@ -58,12 +58,12 @@ export function drawSheet(canvas: Canvas, tile: TileAddress, sheet: Sheet): void
   const [gx, gy] = [bottomRight.lon - topRight.lon - fx, bottomRight.lat - topRight.lat - fy];
   const area = ex * fy - ey * fx;
   const squareTerm = gx * fy - gy * fx;
-  const pixelDegrees = 360 / 2 ** tile.z / TILE_PIXELS;
-  const firstHx = lonOfColumn(tile.x, tile.z) + pixelDegrees / 2 - origin.lon;
+  const pixelDegrees = 360 / worldPx(tile.z);
+  const firstHx = (tile.x * TILE_PX + 0.5 - project(origin, tile.z).x) * pixelDegrees;
 
-  for (let row = 0; row < TILE_PIXELS; row++) {
-    const hy = latOfRow(tile.y + (row + 0.5) / TILE_PIXELS, tile.z) - origin.lat;
-    for (let column = 0; column < TILE_PIXELS; column++) {
+  for (let row = 0; row < TILE_PX; row++) {
+    const hy = unproject({ x: 0, y: tile.y * TILE_PX + row + 0.5 }, tile.z).lat - origin.lat;
+    for (let column = 0; column < TILE_PX; column++) {
       const hx = firstHx + column * pixelDegrees;
       const linearTerm = area + hx * gy - hy * gx;
       const constantTerm = hx * ey - hy * ex;
@@ -78,15 +78,15 @@ export function drawSheet(canvas: Canvas, tile: TileAddress, sheet: Sheet): void
         Math.abs(u - 0.5) * sheet.width <= sheet.width / 2 + BLEED_PIXELS &&
         Math.abs(v - 0.5) * sheet.height <= sheet.height / 2 + BLEED_PIXELS;
       if (!isOnSheet) continue;
-      blend(canvas, (row * TILE_PIXELS + column) * 4, sheet, u * sheet.width, v * sheet.height);
+      blend(canvas, (row * TILE_PX + column) * 4, sheet, u * sheet.width, v * sheet.height);
     }
   }
 }
 
 /** Draws a tile at half size into its quarter of the tile one zoom level out. */
 export function drawQuarter(parent: Canvas, child: Canvas, { x, y }: TileAddress): void {
-  const half = TILE_PIXELS / 2;
-  const rowBytes = TILE_PIXELS * 4;
+  const half = TILE_PX / 2;
+  const rowBytes = TILE_PX * 4;
   for (let row = 0; row < half; row++) {
     const to = ((y & 1) * half + row) * rowBytes + (x & 1) * half * 4;
     for (let byte = 0; byte < half * 4; byte++) {

@@ -1,8 +1,8 @@
-import type { Bounds, TileRange } from '@orienteering/core';
+import { boundsOf, TILE_PX, tileSpan } from '@orienteering/core';
+import type { Bounds, TileAddress, TileRange } from '@orienteering/core';
 import sharp from 'sharp';
 import { refuseDamagedImage, type Picture } from '../pictures.ts';
 import { blankCanvas, drawQuarter, drawSheet, type Canvas, type Sheet } from './canvas.ts';
-import { boundsAround, TILE_PIXELS, tileSpan, type TileAddress } from './mercator.ts';
 import { countTiles, ownZoom } from './zoomRange.ts';
 
 export interface CutTile extends TileAddress {
@@ -26,16 +26,11 @@ async function decode(picture: Picture, z: number): Promise<PlacedSheet> {
     .raw()
     .toBuffer()
     .catch(() => refuseDamagedImage(picture.path));
-  return { pixels, width, height, corners: picture.corners, bounds: boundsAround(picture.corners) };
+  return { pixels, width, height, corners: picture.corners, bounds: boundsOf(picture.corners) };
 }
 
 function encode(canvas: Canvas): Promise<Buffer> {
-  const raw = {
-    width: TILE_PIXELS,
-    height: TILE_PIXELS,
-    channels: 4,
-    premultiplied: true,
-  } as const;
+  const raw = { width: TILE_PX, height: TILE_PX, channels: 4, premultiplied: true } as const;
   return sharp(canvas, { raw }).webp({ quality: 88, effort: 1 }).toBuffer();
 }
 

@@ -1,6 +1,6 @@
-import type { Bounds, LatLng } from '@orienteering/core';
-import { boundsOf, clamp, cornersOf, longitudeNear, metresPerPxAt } from '../../../utils/mercator';
-import { project, unproject, worldPx, type Pixel } from '../../../utils/mercator';
+import { boundsOf, clamp, cornersOf, longitudeNear, metresPerPxAt } from '@orienteering/core';
+import { project, unproject, worldPx } from '@orienteering/core';
+import type { Bounds, LatLng, Pixel } from '@orienteering/core';
 import type { MapInsets } from '../types';
 
 export interface Camera {

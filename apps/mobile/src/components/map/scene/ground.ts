@@ -1,7 +1,6 @@
-import type { Bounds } from '@orienteering/core';
+import { project, unproject, type Bounds, type Pixel } from '@orienteering/core';
 import { listSources, tilesIn, type TileSources } from '../../../services/tiles/sources';
 import { MAP_COLORS } from '../../../theme/mapColors';
-import { project, unproject, type Pixel } from '../../../utils/mercator';
 import { scaleAt, type Camera, type Size } from './camera';
 import type { Shape } from './shapes';
 

@@ -1,4 +1,4 @@
-import type { Pixel } from '../../../utils/mercator';
+import type { Pixel } from '@orienteering/core';
 
 /** What a label would rather not cover: a leg, or with both ends alike, a circle. */
 export interface Obstacle {

@@ -1,6 +1,6 @@
+import type { Pixel } from '@orienteering/core';
 import { i18n } from '../../../i18n';
 import { MAP_COLORS } from '../../../theme/mapColors';
-import type { Pixel } from '../../../utils/mercator';
 import type { CourseMapViewProps, DrawnCourse, RunnerMarker } from '../types';
 import type { Frame, Size } from './camera';
 import { circleAt, createLabelPlacer, letteringAt } from './labels';

@@ -1,6 +1,6 @@
+import { clamp, metresPerPxAt } from '@orienteering/core';
 import { i18n } from '../../../i18n';
 import { MAP_COLORS } from '../../../theme/mapColors';
-import { clamp, metresPerPxAt } from '../../../utils/mercator';
 import type { CourseMapViewProps, CoursePoint, DrawnCourse } from '../types';
 import type { Frame } from './camera';
 import { circleAt, createLabelPlacer } from './labels';

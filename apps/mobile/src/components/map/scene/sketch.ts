@@ -1,5 +1,5 @@
-import type { CourseType, Sketch } from '@orienteering/core';
-import { boundsOf, cornersOf, longitudeNear, project, type Pixel } from '../../../utils/mercator';
+import { boundsOf, cornersOf, longitudeNear, project } from '@orienteering/core';
+import type { CourseType, Pixel, Sketch } from '@orienteering/core';
 import { lineBetween, triangleCorners } from './symbols';
 
 export const SKETCH_SIDE = 72;

@@ -1,4 +1,4 @@
-import { metresPerPxAt, type Pixel } from '../../../utils/mercator';
+import { metresPerPxAt, type Pixel } from '@orienteering/core';
 import type { Frame } from './camera';
 import type { Place } from './places';
 import type { Shape } from './shapes';

@@ -1,7 +1,6 @@
-import type { LatLng } from '@orienteering/core';
+import { metresPerPxAt, type LatLng } from '@orienteering/core';
 import { memo, type ReactElement, type SVGProps } from 'react';
 import { font, MAP_COLORS } from '../../../../theme';
-import { metresPerPxAt } from '../../../../utils/mercator';
 import type { Frame } from '../../scene/camera';
 import { CASING_OPACITY, CASING_PX, DOT_EDGE_PX, isSame, TEXT_HALO_PX } from '../../scene/shapes';
 import type { Shape, ShapeOf } from '../../scene/shapes';

@@ -1,7 +1,7 @@
+import { worldPx } from '@orienteering/core';
 import L from 'leaflet';
 import { memo, useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
-import { worldPx } from '../../../../utils/mercator';
 import type { Frame } from '../../scene/camera';
 import type { Shape } from '../../scene/shapes';
 import { SvgShape } from './SvgShape';

@@ -1,10 +1,10 @@
+import { cornersOf, TILE_PX } from '@orienteering/core';
 import L from 'leaflet';
 import { useEffect } from 'react';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { tileCache } from '../../../../services/tiles';
 import { browserShelf } from '../../../../services/tiles/browserShelf';
 import { tileKey, type Tile, type TileSource } from '../../../../services/tiles/sources';
-import { cornersOf, TILE_PX } from '../../../../utils/mercator';
 import { ZOOM } from '../../scene/camera';
 import { toLeaflet } from './coordinates';
 

@@ -1,6 +1,5 @@
-import type { LatLng } from '@orienteering/core';
+import { longitudeNear, type LatLng } from '@orienteering/core';
 import L from 'leaflet';
-import { longitudeNear } from '../../../../utils/mercator';
 
 export function toLeaflet({ lat, lon }: LatLng): L.LatLng {
   return L.latLng(lat, lon);

@@ -1,3 +1,4 @@
+import { clamp } from '@orienteering/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { UrlTile } from 'react-native-maps';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
@@ -5,7 +6,6 @@ import { tileCache } from '../../../../services/tiles';
 import { tileFolderPath } from '../../../../services/tiles/shelf';
 import { tilesIn, type Tile, type TileSource } from '../../../../services/tiles/sources';
 import { BASE_TILE_LIFE_MS } from '../../../../services/tiles/tileCache';
-import { clamp } from '../../../../utils/mercator';
 import { viewBounds, type Camera, type Size } from '../../scene/camera';
 import type { Ground } from '../../scene/ground';
 

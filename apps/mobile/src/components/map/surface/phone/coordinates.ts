@@ -1,6 +1,5 @@
-import type { LatLng } from '@orienteering/core';
+import { longitudeNear, TILE_PX, type LatLng } from '@orienteering/core';
 import type { LatLng as Coordinate, Region } from 'react-native-maps';
-import { longitudeNear, TILE_PX } from '../../../../utils/mercator';
 import { viewBounds, type Camera, type Size } from '../../scene/camera';
 
 export function toCoordinate({ lat, lon }: LatLng): Coordinate {

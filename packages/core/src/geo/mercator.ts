@@ -1,6 +1,13 @@
-import type { Bounds, LatLng } from '@orienteering/core';
+import type { Bounds } from '../api/maps.ts';
+import { RADIANS_PER_DEGREE, type LatLng } from './distance.ts';
 
 export interface Pixel {
+  x: number;
+  y: number;
+}
+
+export interface TileAddress {
+  z: number;
   x: number;
   y: number;
 }
@@ -8,7 +15,6 @@ export interface Pixel {
 export const TILE_PX = 256;
 const EQUATOR_M = 40_075_016.686;
 const FURTHEST_LATITUDE = 85.0511;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const worldPx = (zoom: number): number => TILE_PX * 2 ** zoom;
 
@@ -59,4 +65,16 @@ export function cornersOf({ south, west, north, east }: Bounds): [LatLng, LatLng
     { lat: north, lon: west },
     { lat: south, lon: east },
   ];
+}
+
+/** The first and last columns and rows that the bounds touch. Columns run on past the date line. */
+export function tileSpan(
+  bounds: Bounds,
+  z: number,
+): Record<'left' | 'top' | 'right' | 'bottom', number> {
+  const [northWest, southEast] = cornersOf(bounds);
+  const [from, to] = [project(northWest, z), project(southEast, z)];
+  const row = (y: number): number => clamp(Math.floor(y / TILE_PX), 0, 2 ** z - 1);
+  const column = (x: number): number => Math.floor(x / TILE_PX);
+  return { left: column(from.x), top: row(from.y), right: column(to.x), bottom: row(to.y) };
 }
