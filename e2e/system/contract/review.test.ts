@@ -80,6 +80,30 @@ contract(
   },
 );
 
+contract('a near miss can be granted though a later pass punched it', async (backend) => {
+  const { owner, runner, event } = await openEvent(backend);
+  // It misses the first control, gets the others, and goes through the first on its way home.
+  const fixes = runAlong([
+    [0, 0],
+    [180, 15],
+    [200, 200],
+    [0, 200],
+    [200, 0],
+    [100, -60],
+    [0, 0],
+  ]);
+  const phone = await race(runner, event, fixes);
+  expect(await phone.run()).toMatchObject({ status: 'mispunch', punches: [{ seq: 1 }] });
+  expect((await owner.api.getReview(phone)).nearMisses).toMatchObject([
+    { seq: 1, atMs: 46_000, standing: 'grantable' },
+    { seq: 2, standing: 'reached' },
+    { seq: 3, standing: 'reached' },
+  ]);
+
+  await owner.api.grantControl({ params: { ...phone.params, seq: 1 } });
+  expect(await phone.run()).toMatchObject({ status: 'finished', rank: 1 });
+});
+
 contract('there is no grant without the whole track, or from far away', async (backend) => {
   const { owner, runner, event } = await openEvent(backend);
   const phone = await register(

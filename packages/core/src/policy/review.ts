@@ -1,8 +1,12 @@
 import { ApiError } from '../api/errors.ts';
 import type { Review } from '../api/runs.ts';
 import type { RaceCourse } from '../course/schema.ts';
-import { findNearMisses, GRANTABLE_OUTSIDE_M, type NearMiss } from '../race/nearMiss.ts';
-import { isComplete } from '../race/rules.ts';
+import {
+  findNearMisses,
+  GRANTABLE_OUTSIDE_M,
+  unsettledMisses,
+  type NearMiss,
+} from '../race/nearMiss.ts';
 import type { Fix } from '../race/types.ts';
 import { trackUntil } from '../track/clean.ts';
 import { recordVerdict, verdictOn, type RunRecord } from './runRecord.ts';
@@ -27,11 +31,8 @@ function nearMissesOf(course: RaceCourse, run: RunRecord, fixes: readonly Fix[])
 }
 
 function stillOpen(course: RaceCourse, run: RunRecord, nearMisses: NearMiss[]): NearMiss[] {
-  if (isComplete(course, run.punches)) return [];
-  // A control that only punches on a later pass still holds back the ones after it.
-  const settled = [...run.grants, ...run.punches];
-  return nearMisses.filter(
-    (miss) => !settled.some(({ seq, atMs }) => seq === miss.seq && atMs <= miss.atMs),
+  return unsettledMisses(course, nearMisses, run.punches).filter(
+    (miss) => !run.grants.some(({ seq }) => seq === miss.seq),
   );
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RaceControl, RaceCourse } from '../course/schema.ts';
-import { metresApart, toEarthPoint, type EarthPoint } from '../geo/distance.ts';
+import { distanceM as metresBetween } from '../geo/distance.ts';
+import { createPassFinder } from '../track/passes.ts';
 import { reaches } from './fix.ts';
 import { isComplete, unpunchedControls } from './rules.ts';
 import type { Fix, Punch } from './types.ts';
@@ -20,49 +21,55 @@ export const nearMissSchema = z.object({
 });
 export type NearMiss = z.infer<typeof nearMissSchema>;
 
-function closestIndex(points: readonly EarthPoint[], control: RaceControl): number {
-  const centre = toEarthPoint(control);
-  let closest = 0;
-  let leastM = Infinity;
-  points.forEach((point, index) => {
-    const metres = metresApart(point, centre);
-    if (metres < leastM) [closest, leastM] = [index, metres];
-  });
-  return closest;
+function nearMissAt(course: RaceCourse, control: RaceControl, fix: Fix): NearMiss {
+  const { atMs, lat, lon, accuracyM } = fix;
+  const distanceM = metresBetween(fix, control);
+  const outsideM = Math.max(0, distanceM - course.punchRadiusM);
+  const standing = outsideM <= GRANTABLE_OUTSIDE_M ? 'grantable' : 'tooFar';
+  return { seq: control.seq, atMs, lat, lon, accuracyM, distanceM, outsideM, standing };
 }
 
-/** One point per control, in both orders, with the least total distance outside the circles. */
-function bestIndicesInOrder(
-  points: readonly EarthPoint[],
-  controls: readonly RaceControl[],
-  radiusM: number,
-): number[] {
-  // leastM[i] is the best total for the controls so far, using points up to i.
-  const leastM = new Float64Array(points.length);
-  // One bit per control and point keeps 500 controls on a 48 h track within 11 MB.
-  const improvements = controls.map((control) => {
-    const centre = toEarthPoint(control);
-    const improved = new Uint8Array(Math.ceil(points.length / 8));
-    let bestM = Infinity;
-    for (let index = 0; index < points.length; index++) {
-      const totalM = leastM[index]! + Math.max(0, metresApart(points[index]!, centre) - radiusM);
-      if (totalM < bestM) {
-        bestM = totalM;
-        improved[index >> 3]! |= 1 << (index & 7);
-      }
-      leastM[index] = bestM;
-    }
-    return improved;
-  });
+/** Those that the punches leave open. Punched on too late a pass, a control holds back the next. */
+export function unsettledMisses(
+  course: RaceCourse,
+  misses: readonly NearMiss[],
+  punches: readonly Punch[],
+): NearMiss[] {
+  if (isComplete(course, punches)) return [];
+  if (course.type !== 'standard') {
+    return misses.filter((miss) => !punches.some(({ seq }) => seq === miss.seq));
+  }
+  const passedAtMs = new Map(misses.map(({ seq, atMs }) => [seq, atMs]));
+  const inTime = punches.filter(({ seq, atMs }) => atMs <= (passedAtMs.get(seq + 1) ?? Infinity));
+  return misses.filter(({ seq }) => seq > (inTime.at(-1)?.seq ?? 0));
+}
 
-  let index = points.length - 1;
-  return improvements
-    .reverse()
-    .map((improved) => {
-      while (!(improved[index >> 3]! & (1 << (index & 7)))) index--;
-      return index;
-    })
-    .reverse();
+function passesInOrder(
+  course: RaceCourse,
+  controls: readonly RaceControl[],
+  fixes: readonly Fix[],
+): NearMiss[] {
+  if (fixes.length === 0) return [];
+  const indices = createPassFinder(fixes)(controls, course.punchRadiusM);
+  return controls.map((control, order) => nearMissAt(course, control, fixes[indices[order]!]!));
+}
+
+function missesInOrder(
+  course: RaceCourse,
+  fixes: readonly Fix[],
+  punches: readonly Punch[],
+): NearMiss[] {
+  const countTooFar = (misses: NearMiss[]): number =>
+    misses.filter(({ standing }) => standing === 'tooFar').length;
+  const whole = unsettledMisses(course, passesInOrder(course, course.controls, fixes), punches);
+  const lastPunch = punches.at(-1);
+  if (!lastPunch || countTooFar(whole) === 0 || whole[0]!.seq > lastPunch.seq) return whole;
+
+  // Controls that were never visited pull the search back to wherever the track came nearest to
+  // them. That is no reason to doubt a punch, unless it brings some of them within reach.
+  const later = fixes.filter(({ atMs }) => atMs >= lastPunch.atMs);
+  const rest = passesInOrder(course, unpunchedControls(course, punches), later);
+  return countTooFar(whole) < countTooFar(rest) ? whole : rest;
 }
 
 /** The evidence for each missed control. Empty when nothing is missing, or there is no track. */
@@ -71,27 +78,16 @@ export function findNearMisses(
   fixes: readonly Fix[],
   punches: readonly Punch[],
 ): NearMiss[] {
-  const inOrder = course.type === 'standard';
-  // A grant timed before the last punch would not be due, and so would change nothing.
-  const fromMs = inOrder ? (punches.at(-1)?.atMs ?? 0) : 0;
-  const candidates = fixes.filter(({ atMs }) => atMs >= fromMs);
-  if (isComplete(course, punches) || candidates.length === 0) return [];
-
-  const missed = unpunchedControls(course, punches);
-  const points = candidates.map(toEarthPoint);
-  const radiusM = course.punchRadiusM;
-  const chosen = inOrder
-    ? bestIndicesInOrder(points, missed, radiusM)
-    : missed.map((control) => closestIndex(points, control));
-
-  return missed.map((control, order) => {
-    const fix = candidates[chosen[order]!]!;
-    const distanceM = metresApart(toEarthPoint(fix), toEarthPoint(control));
-    const outsideM = Math.max(0, distanceM - radiusM);
-    const onlyWaiting = inOrder && order > 0 && course.punchMethod !== 'qr';
-    const grantable = outsideM <= GRANTABLE_OUTSIDE_M ? 'grantable' : 'tooFar';
-    const standing = onlyWaiting && reaches(fix, distanceM, radiusM) ? 'reached' : grantable;
-    const { atMs, lat, lon, accuracyM } = fix;
-    return { seq: control.seq, atMs, lat, lon, accuracyM, distanceM, outsideM, standing };
+  if (isComplete(course, punches) || fixes.length === 0) return [];
+  if (course.type !== 'standard') {
+    const findPasses = createPassFinder(fixes);
+    return unpunchedControls(course, punches).map((control) =>
+      nearMissAt(course, control, fixes[findPasses([control], 0)[0]!]!),
+    );
+  }
+  return missesInOrder(course, fixes, punches).map((miss, order) => {
+    const isOnlyWaiting = order > 0 && course.punchMethod !== 'qr';
+    const isReached = isOnlyWaiting && reaches(miss, miss.distanceM, course.punchRadiusM);
+    return isReached ? { ...miss, standing: 'reached' } : miss;
   });
 }

@@ -111,6 +111,18 @@ describe('review', () => {
     expect(missesOf(roundVia([100, 100]))[0]).toMatchObject({ seq: 1, standing: 'tooFar' });
   });
 
+  test('giving up at a control casts no doubt on its punch', () => {
+    const fixes = runAlong([
+      [0, 0],
+      [200, 100],
+      [200, 0],
+    ]);
+    expect(missesOf(fixes)).toMatchObject([
+      { seq: 2, standing: 'tooFar' },
+      { seq: 3, standing: 'tooFar' },
+    ]);
+  });
+
   test('a grant of a control that is not due changes nothing', () => {
     expect(judge(roundVia([170, 10]), [{ seq: 2, atMs: 1000 }]).punches).toEqual([]);
   });

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import geographiclib from 'geographiclib-geodesic';
 import { expect, test } from 'vitest';
 import { cleanTrack, distanceM, packFixes, pathLengthM, unpackFixes } from '../../src/index.ts';
-import { fixAt, squareRun } from '../support/index.ts';
+import { createPassFinder } from '../../src/track/passes.ts';
+import { at, fixAt, runAlong, squareRun } from '../support/index.ts';
 
 const between = (min: number, max: number) => fc.integer({ min, max });
 
@@ -17,6 +18,31 @@ test.each([0, 25, 200])('a fix 1 km off at %i s is in neither track nor length',
   );
   expect(track).toEqual(run.filter((_, index) => index !== second));
   expect(Math.abs(pathLengthM(track) - 800)).toBeLessThan(5);
+});
+
+test('the passes found are in order, and no other choice is nearer in total', () => {
+  const places = fc.array(fc.tuple(between(0, 400), between(0, 400)), { minLength: 1 });
+  fc.assert(
+    fc.property(places, places, between(0, 50), (waypoints, stops, radiusM) => {
+      const track = runAlong(waypoints, 2);
+      const controls = stops.map((stop) => at(...stop));
+      const outsideM = (order: number, index: number) =>
+        Math.max(0, distanceM(controls[order]!, track[index]!) - radiusM);
+      const leastM = controls.reduce(
+        (beforeM, _, order) => {
+          let bestM = Infinity;
+          return beforeM.map((m, index) => (bestM = Math.min(bestM, m + outsideM(order, index))));
+        },
+        track.map(() => 0),
+      );
+
+      const passes = createPassFinder(track)(controls, radiusM);
+      expect(passes).toEqual([...passes].sort((a, b) => a - b));
+      const totalM = passes.reduce((sum, index, order) => sum + outsideM(order, index), 0);
+      expect(totalM).toBeCloseTo(leastM.at(-1)!, 6);
+    }),
+    { seed: 1 },
+  );
 });
 
 test('packed fixes unpack to the same numbers', () => {
