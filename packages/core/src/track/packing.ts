@@ -1,3 +1,4 @@
+import { hexToBytes } from '@noble/hashes/utils';
 import type { Fix } from '../race/types.ts';
 
 /**
@@ -57,4 +58,12 @@ export function unpackFixes(bytes: Uint8Array): Fix[] {
     fixes.push(fix);
   }
   return fixes;
+}
+
+/**
+ * For a chunk selected as `hex(packed)`. In a browser, expo-sqlite gives a BLOB as a view of memory
+ * that the next row overwrites, so the app reads none directly.
+ */
+export function unpackHexFixes(hex: string): Fix[] {
+  return unpackFixes(hexToBytes(hex));
 }

@@ -1,4 +1,4 @@
-import { unpackFixes, type Api, type ApiError, type InputOf } from '@orienteering/core';
+import { unpackHexFixes, type Api, type ApiError, type InputOf } from '@orienteering/core';
 import type { Sql } from '../database/database';
 
 type BodyOf<Name extends 'startRun' | 'uploadPunch' | 'finishRun'> = Omit<
@@ -19,7 +19,8 @@ export interface QueuedUpload {
   kind: Upload['kind'];
   position: number;
   body: string | null;
-  packed: Uint8Array | null;
+  /** Empty unless it is a chunk. */
+  hex: string;
   runId: string;
   recordingId: string;
 }
@@ -43,7 +44,7 @@ export async function enqueue(sql: Sql, runKey: number, upload: Upload): Promise
 // Nothing of a run goes before its start, and track goes last. An upload that the server has
 // failed on three times lets the others past, so that it cannot hold them up for ever.
 const NEXT_UPLOAD = `
-  SELECT next.*, packed FROM (
+  SELECT next.*, hex(packed) AS hex FROM (
     SELECT outbox.id, run_key, kind, position, body, runs.id AS runId, recording_id AS recordingId
     FROM outbox JOIN runs ON key = run_key
     WHERE user_id = ? AND refusal_code IS NULL AND (kind = 'start' OR NOT EXISTS (
@@ -58,8 +59,8 @@ export async function nextUpload(sql: Sql, userId: string): Promise<QueuedUpload
 }
 
 export function send(api: Api, upload: QueuedUpload): Promise<unknown> {
-  const { kind, position, packed, runId, recordingId } = upload;
-  const body = packed ? { index: position, points: unpackFixes(packed) } : JSON.parse(upload.body!);
+  const { kind, position, hex, runId, recordingId } = upload;
+  const body = hex ? { index: position, points: unpackHexFixes(hex) } : JSON.parse(upload.body!);
   return api[CALLS[kind]]({ params: { id: runId }, body: { ...body, recordingId } });
 }
 

@@ -1,4 +1,4 @@
-import { unpackFixes, type Fix } from '@orienteering/core';
+import { unpackHexFixes, type Fix } from '@orienteering/core';
 import type { PhoneDatabase, Sql } from '../database/database';
 import { RaceClock, type ClockAnchor } from './raceClock';
 import { Recording } from './recording';
@@ -17,8 +17,8 @@ interface RunRow {
 const LATE_FIXES_WITHIN_MS = 5 * 60_000;
 
 async function readEvidence(sql: Sql, row: RunRow) {
-  const chunks = await sql.getAllAsync<{ packed: Uint8Array }>(
-    'SELECT packed FROM chunks WHERE run_key = ? ORDER BY position',
+  const chunks = await sql.getAllAsync<{ hex: string }>(
+    'SELECT hex(packed) AS hex FROM chunks WHERE run_key = ? ORDER BY position',
     [row.key],
   );
   const loose = await sql.getAllAsync<Omit<Fix, 'mocked'> & { mocked: number }>(
@@ -30,7 +30,7 @@ async function readEvidence(sql: Sql, row: RunRow) {
     'SELECT action FROM actions WHERE run_key = ? ORDER BY position',
     [row.key],
   );
-  const fixes = chunks.flatMap(({ packed }) => unpackFixes(packed));
+  const fixes = chunks.flatMap(({ hex }) => unpackHexFixes(hex));
   const chunkedFixCount = fixes.length;
   for (const { mocked, ...fix } of loose) fixes.push(mocked ? { ...fix, mocked: true } : fix);
 
