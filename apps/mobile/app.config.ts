@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins';
 
 const EXAMPLE_ID = 'org.example.gpsorienteering';
+const ICON_GROUND = '#047857';
 const isDevelopment = process.env.APP_VARIANT === 'development';
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
@@ -37,7 +38,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptiveIcon.png',
       monochromeImage: './assets/monochromeIcon.png',
-      backgroundColor: '#047857',
+      backgroundColor: ICON_GROUND,
     },
     permissions: [
       // expo-task-manager schedules persisted jobs. Without this, the first fix crashes the app.
@@ -78,6 +79,10 @@ const config: ExpoConfig = {
         microphonePermission: false,
         recordAudioAndroid: false,
       },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptiveIcon.png', imageWidth: 240, backgroundColor: ICON_GROUND },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
