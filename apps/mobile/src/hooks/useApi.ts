@@ -10,7 +10,8 @@ import type {
 import type { z } from 'zod';
 import { showToast } from '../components/kit';
 import { api } from '../services/api';
-import { documentsOf } from '../services/documents';
+import { hasLostAccess } from '../services/api/lostAccess';
+import { deviceDocuments, documentsOf, type Documents } from '../services/documents';
 import { queryClient } from '../services/queryClient';
 import { session } from '../services/session';
 import { describeError } from '../utils/format';
@@ -28,7 +29,10 @@ const KEPT_OFFLINE: ReadonlySet<RouteName> = new Set([
   'listMyRuns',
 ]);
 
-const keptCopies = () => documentsOf(session.get().user?.id ?? 'device');
+function keptCopies(): Documents {
+  const { user } = session.get();
+  return user ? documentsOf(user.id) : deviceDocuments;
+}
 
 function call<Name extends RouteName>(name: Name, input: InputOf<Name>): Promise<ReplyOf<Name>> {
   return (api[name] as (input: unknown) => Promise<ReplyOf<Name>>)(input);
@@ -54,7 +58,7 @@ export function apiQuery<Name extends RouteName>(
         copies.write(copyName, reply);
         return reply;
       } catch (error) {
-        if (isApiError(error, 'not_found', 'forbidden', 'removed')) copies.remove(copyName);
+        if (hasLostAccess(error)) copies.remove(copyName);
         throw error;
       }
     },
