@@ -41,6 +41,8 @@ export function HomeTabs(): ReactElement {
         tabBarAccessibilityLabel: t(`common.tabs.${name}`),
         tabBarActiveTintColor: colors.brand,
         tabBarInactiveTintColor: colors.muted,
+        // Four enlarged labels do not fit a phone's width.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: textStyles.caption,
         tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
         tabBarBackground: () => <FrostedBar />,

@@ -54,8 +54,6 @@ export const PALETTES = { light, dark };
 
 export type Tone = 'neutral' | 'brand' | 'info' | 'warning' | 'danger';
 
-export function toneColors(colors: Palette, tone: Tone): { ink: string; tint: string } {
-  return tone === 'neutral'
-    ? { ink: colors.muted, tint: colors.raised }
-    : { ink: colors[tone], tint: colors[`${tone}Tint`] };
+export function tintOf(colors: Palette, tone: Tone): string {
+  return tone === 'neutral' ? colors.raised : colors[`${tone}Tint`];
 }

@@ -1,21 +1,30 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useWindowDimensions, type StyleProp, type TextStyle } from 'react-native';
 import { BROWSER_TEXT_SCALE } from './browserTextScale';
 
-const LARGE_FROM_SCALE = 1.3;
+/** How far text follows the user's text size. What cannot scroll must leave room for the rest. */
+export const TEXT_SCALES = { page: 2, bar: 1.5, overMap: 1.2 } as const;
 
-/** Then what sits side by side on a phone needs a line each. */
-export function useHasLargeText(): boolean {
-  return useWindowDimensions().fontScale * BROWSER_TEXT_SCALE >= LARGE_FROM_SCALE;
+export const TextScaleLimit = createContext<number>(TEXT_SCALES.page);
+
+export function useTextScale(): number {
+  return Math.min(useWindowDimensions().fontScale * BROWSER_TEXT_SCALE, use(TextScaleLimit));
 }
 
-/** The props that make text follow the user's text size, up to `most` times its own. */
-export function scalingText(
+/** Then decoration gives way, and what sits side by side takes a line each. */
+export function useHasLargeText(): boolean {
+  return useTextScale() >= 1.4;
+}
+
+/** The props that make text follow the user's text size, up to `ownLimit` times its own. */
+export function useScalingText(
   style: StyleProp<TextStyle>,
-  most: number,
+  ownLimit: number,
 ): { style: StyleProp<TextStyle>; maxFontSizeMultiplier: number } {
-  const scale = Math.min(BROWSER_TEXT_SCALE, most);
-  if (scale <= 1) return { style, maxFontSizeMultiplier: most };
+  const maxFontSizeMultiplier = Math.min(ownLimit, use(TextScaleLimit));
+  const scale = Math.min(BROWSER_TEXT_SCALE, maxFontSizeMultiplier);
+  if (scale <= 1) return { style, maxFontSizeMultiplier };
   const { fontSize, lineHeight } = StyleSheet.flatten(style)!;
   const scaled = { fontSize: fontSize! * scale, lineHeight: lineHeight && lineHeight * scale };
-  return { style: [style, scaled], maxFontSizeMultiplier: most };
+  return { style: [style, scaled], maxFontSizeMultiplier };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { scalingText, textStyles, useColors } from '../../theme';
+import { textStyles, useColors, useScalingText } from '../../theme';
 
 export type Ink = 'text' | 'muted' | 'brand' | 'info' | 'warning' | 'danger' | 'onFill';
 
@@ -35,17 +35,21 @@ export function AppText({
   const colors = useColors();
   const isFigure = variant === 'figure' || variant === 'hero';
   const look = [
+    styles.fitted,
     styles[variant],
     { color: colors[ink] },
     centred && styles.centred,
     (tabular || isFigure) && styles.tabular,
     style,
   ];
-  return <Text {...scalingText(look, maxFontSizeMultiplier ?? MOST_SCALE[variant])} {...props} />;
+  const scaling = useScalingText(look, maxFontSizeMultiplier ?? MOST_SCALE[variant]);
+  return <Text {...scaling} {...props} />;
 }
 
 const styles = StyleSheet.create({
   ...textStyles,
+  // In a browser, one long word would otherwise widen the text beyond its parent.
+  fitted: { maxWidth: '100%' },
   centred: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { CONTROL_HEIGHT, radius, space, themedStyles, useColors } from '../../theme';
+import {
+  CONTROL_HEIGHT,
+  radius,
+  space,
+  themedStyles,
+  useColors,
+  useHasLargeText,
+} from '../../theme';
 import { AppText, type Ink } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -37,19 +44,21 @@ export function Button({
   const styles = useStyles();
   const colors = useColors();
   const ink = INKS[look];
+  const share = grow === undefined ? undefined : ({ flex: grow, alignSelf: 'stretch' } as const);
+  const isCramped = useHasLargeText() && !!share;
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, styles[look], grow !== undefined && { flex: grow }, style]}
+      style={[styles.button, styles[look], share, style]}
       {...props}
     >
       {busy ? (
         <ActivityIndicator color={colors[ink]} aria-hidden />
       ) : (
         <>
-          {icon && <Icon name={icon} ink={ink} size={18} />}
+          {icon && !isCramped && <Icon name={icon} ink={ink} size={18} />}
           <AppText variant="label" ink={ink} centred style={styles.label}>
             {label}
           </AppText>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { textStyles, useTextScale } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -11,16 +12,23 @@ interface DetailProps {
   small?: boolean;
 }
 
-/** One fact, led by an icon. */
+/** One fact, led by an icon beside its first line. */
 export function Detail({ icon, text, small }: DetailProps): ReactElement {
+  const variant = small ? 'caption' : 'body';
+  const height = textStyles[variant].lineHeight * useTextScale();
   return (
     <Row>
-      <Icon name={icon} size={small ? 14 : 16} />
-      <AppText variant={small ? 'caption' : 'body'} ink="muted" style={styles.text}>
+      <View style={[styles.icon, { height }]}>
+        <Icon name={icon} size={small ? 14 : 16} />
+      </View>
+      <AppText variant={variant} ink="muted" style={styles.text}>
         {text}
       </AppText>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  icon: { alignSelf: 'flex-start', justifyContent: 'center' },
+  text: { flexShrink: 1 },
+});

@@ -5,11 +5,13 @@ import { createStore } from '../../utils/store';
 import { AppText } from './AppText';
 import { Button, type ButtonLook } from './Button';
 import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
 interface Question<Answer> {
   title: string;
   message?: string;
+  /** Those with an icon are the rows of a menu, and the rest are buttons. */
   options: readonly { value: Answer; label: string; look?: ButtonLook; icon?: IconName }[];
 }
 
@@ -51,9 +53,15 @@ export function DialogHost(): ReactElement | null {
   return (
     <Sheet title={question.title} onClose={() => question.answer(null)}>
       {!!question.message && <AppText ink="muted">{question.message}</AppText>}
-      {question.options.map(({ value, label, look = 'secondary', icon }) => (
-        <Button key={label} {...{ label, look, icon }} onPress={() => question.answer(value)} />
-      ))}
+      {question.options.map(({ value, label, look = 'secondary', icon }) => {
+        const onPress = (): void => question.answer(value);
+        const ink = look === 'danger' ? look : undefined;
+        return icon ? (
+          <ListRow key={label} title={label} trailing={null} {...{ icon, ink, onPress }} />
+        ) : (
+          <Button key={label} {...{ label, look, onPress }} />
+        );
+      })}
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
+import { space, useHasLargeText } from '../../theme';
 import { AppText, type Ink } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -10,6 +10,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   detail?: string;
   icon?: IconName;
   ink?: Ink;
+  /** Beside the text, or under it when the text is large. */
+  badge?: ReactNode;
   /** At the right. A row that can be tapped shows a chevron unless this is given. */
   trailing?: ReactNode;
 }
@@ -19,9 +21,11 @@ export function ListRow({
   detail,
   icon,
   ink,
+  badge,
   trailing,
   ...props
 }: ListRowProps): ReactElement {
+  const isStacked = useHasLargeText();
   const content = (
     <>
       {icon && <Icon name={icon} size={22} ink={ink ?? 'brand'} />}
@@ -34,7 +38,9 @@ export function ListRow({
             {detail}
           </AppText>
         )}
+        {isStacked && badge}
       </View>
+      {!isStacked && badge}
       {trailing === undefined && props.onPress ? <Icon name="chevron-forward" /> : trailing}
     </>
   );
@@ -49,5 +55,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, toneColors, useColors, type Tone } from '../../theme';
+import { radius, space, tintOf, useColors, type Tone } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -30,7 +30,7 @@ export function Notice({
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: toneColors(useColors(), tone).tint }]}
+      style={[styles.notice, { backgroundColor: tintOf(useColors(), tone) }]}
     >
       <Icon name={icon ?? ICONS[tone]} ink={tone} />
       <View style={styles.body}>

@@ -1,10 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View, type FlatListProps, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, space, themedStyles, useColors } from '../../theme';
+import {
+  COLUMN_WIDTH,
+  space,
+  TEXT_SCALES,
+  TextScaleLimit,
+  themedStyles,
+  useColors,
+} from '../../theme';
 import { OfflineStrip } from './OfflineStrip';
 import { PageHeader } from './PageHeader';
 
@@ -32,10 +39,10 @@ export function Page({ title, actions, footer, children }: PageProps): ReactElem
       style={[styles.fill, { paddingLeft: left, paddingRight: right }]}
     >
       {title !== undefined && (
-        <>
+        <TextScaleLimit value={TEXT_SCALES.bar}>
           <PageHeader title={title} actions={actions} isTab={isTab} />
           <OfflineStrip />
-        </>
+        </TextScaleLimit>
       )}
       <View style={styles.fill}>{children}</View>
       {!!footer && (
@@ -43,7 +50,9 @@ export function Page({ title, actions, footer, children }: PageProps): ReactElem
           offset={{ opened: bottom }}
           style={[styles.footer, { paddingBottom: bottom }]}
         >
-          <View style={[styles.column, styles.footerContent]}>{footer}</View>
+          <View style={[styles.column, styles.footerContent]}>
+            <TextScaleLimit value={TEXT_SCALES.bar}>{footer}</TextScaleLimit>
+          </View>
         </KeyboardStickyView>
       )}
     </LinearGradient>
@@ -76,13 +85,21 @@ export function PageScroll({ children }: { children: ReactNode }): ReactElement 
 interface PageListProps<Item> extends FlatListProps<Item> {
   /** Rows close together, as in a table. */
   dense?: boolean;
+  /** Runs when the list is pulled down. */
+  refresh?: () => Promise<unknown>;
 }
 
-export function PageList<Item>({ dense, ...props }: PageListProps<Item>): ReactElement {
+export function PageList<Item>({ dense, refresh, ...props }: PageListProps<Item>): ReactElement {
+  const [refreshing, setRefreshing] = useState(false);
+  function onRefresh(): void {
+    setRefreshing(true);
+    void refresh!().finally(() => setRefreshing(false));
+  }
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
       windowSize={7}
+      {...(refresh && { refreshing, onRefresh })}
       contentContainerStyle={[useColumnStyle(), dense && { gap: space.xs }]}
       {...props}
     />

@@ -5,10 +5,10 @@ import {
   CONTROL_HEIGHT,
   font,
   radius,
-  scalingText,
   space,
   themedStyles,
   useColors,
+  useScalingText,
 } from '../../theme';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
@@ -36,6 +36,7 @@ export function TextField({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const scaling = useScalingText(styles.input, 1.8);
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
 
@@ -61,7 +62,7 @@ export function TextField({
           setFocused(false);
           onBlur?.(event);
         }}
-        {...scalingText(styles.input, 1.8)}
+        {...scaling}
         {...props}
       />
       {secureTextEntry && (

@@ -2,7 +2,7 @@ import type { CourseType, Sketch } from '@orienteering/core';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { MAP_COLORS, radius, themedStyles } from '../../theme';
+import { MAP_COLORS, radius, themedStyles, useHasLargeText } from '../../theme';
 import { SKETCH_SIDE, sketchPath } from './scene/sketch';
 
 interface CourseThumbnailProps {
@@ -15,8 +15,9 @@ export const CourseThumbnail = memo(function CourseThumbnail({
   sketch,
   type,
   size = SKETCH_SIDE,
-}: CourseThumbnailProps): ReactElement {
+}: CourseThumbnailProps): ReactElement | null {
   const styles = useStyles();
+  if (useHasLargeText()) return null;
   return (
     <View aria-hidden style={[styles.paper, { width: size, height: size }]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${SKETCH_SIDE} ${SKETCH_SIDE}`}>

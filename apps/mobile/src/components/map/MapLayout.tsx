@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { themedStyles, useIsDesk } from '../../theme';
+import { TEXT_SCALES, TextScaleLimit, themedStyles, useIsDesk } from '../../theme';
 
 interface MapLayoutProps {
   map: ReactNode;
@@ -27,7 +27,9 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
   const below = [styles.below, fixedPanel ? { height: share } : { maxHeight: share }];
   return (
     <View style={[styles.fill, isDesk && styles.row]}>
-      <View style={styles.fill}>{map}</View>
+      <View style={styles.fill}>
+        <TextScaleLimit value={TEXT_SCALES.overMap}>{map}</TextScaleLimit>
+      </View>
       <View
         style={[
           styles.panel,
@@ -35,7 +37,7 @@ export function MapLayout(props: MapLayoutProps): ReactElement {
           !aboveFooter && { paddingBottom: bottom },
         ]}
       >
-        {children}
+        <TextScaleLimit value={TEXT_SCALES.bar}>{children}</TextScaleLimit>
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText, Card, IconButton, Page, PageScroll, Row } from '../../components/kit';
 import { StravaSetting } from '../../components/StravaSetting';
 import { useAccount } from '../../hooks/useAccount';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles, useHasLargeText } from '../../theme';
 import { LeavingCard } from './LeavingCard';
 import { PlanState } from './PlanState';
 import { RenameForm } from './RenameForm';
@@ -14,6 +14,7 @@ export function AccountTab(): ReactElement {
   const styles = useStyles();
   const { displayName, email } = useAccount();
   const [isRenaming, setIsRenaming] = useState(false);
+  const showsAvatar = !useHasLargeText();
   return (
     <Page title={t('common.tabs.Profile')}>
       <PageScroll>
@@ -22,14 +23,18 @@ export function AccountTab(): ReactElement {
             <RenameForm displayName={displayName} onClose={() => setIsRenaming(false)} />
           ) : (
             <Row gap="md">
-              <View aria-hidden style={styles.avatar}>
-                <AppText variant="figure" ink="brand">
-                  {[...displayName][0]?.toUpperCase()}
-                </AppText>
-              </View>
+              {showsAvatar && (
+                <View aria-hidden style={styles.avatar}>
+                  <AppText variant="figure" ink="brand">
+                    {[...displayName][0]?.toUpperCase()}
+                  </AppText>
+                </View>
+              )}
               <View style={styles.identity}>
-                <AppText variant="title">{displayName}</AppText>
-                <AppText ink="muted">{email}</AppText>
+                <AppText variant="heading">{displayName}</AppText>
+                <AppText variant="caption" ink="muted">
+                  {email}
+                </AppText>
               </View>
               <IconButton
                 icon="create-outline"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Icon, Row, Touchable } from '../../components/kit';
 import type { Offer } from '../../services/billing';
-import { radius, space, themedStyles } from '../../theme';
+import { radius, space, themedStyles, useTextScale } from '../../theme';
 
 interface OfferCardProps {
   offer: Offer;
@@ -13,12 +13,13 @@ interface OfferCardProps {
 export function OfferCard({ offer, chosen, onChoose }: OfferCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const flexBasis = 140 * useTextScale();
   return (
     <Touchable
       role="radio"
       aria-checked={chosen}
       onPress={onChoose}
-      style={[styles.card, chosen && styles.chosen]}
+      style={[styles.card, { flexBasis }, chosen && styles.chosen]}
     >
       <Row>
         <Icon
@@ -38,7 +39,6 @@ export function OfferCard({ offer, chosen, onChoose }: OfferCardProps): ReactEle
 const useStyles = themedStyles((colors) => ({
   card: {
     flexGrow: 1,
-    flexBasis: 140,
     gap: space.xs,
     padding: space.md,
     borderRadius: radius.lg,

@@ -53,7 +53,6 @@ function CourseList({ courses, refresh }: CourseListProps): ReactElement {
   const hasUnsavedCourse = useHasUnsavedWork(null);
   const [search, setSearch] = useState('');
   const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('current');
-  const [refreshing, setRefreshing] = useState(false);
 
   const hasArchive = !courses.every(isActive);
   const showsArchive = hasArchive && shelf === 'archived';
@@ -76,11 +75,7 @@ function CourseList({ courses, refresh }: CourseListProps): ReactElement {
     <PageList
       data={shown}
       keyExtractor={({ id }) => id}
-      refreshing={refreshing}
-      onRefresh={() => {
-        setRefreshing(true);
-        void refresh().finally(() => setRefreshing(false));
-      }}
+      refresh={refresh}
       ListHeaderComponent={
         <View style={styles.header}>
           {hasUnsavedCourse && (

@@ -84,6 +84,7 @@ export function ControlList(props: ControlListProps): ReactElement {
         placing && (
           <Button
             look="plain"
+            style={styles.action}
             label={t(joined ? 'editor.tools.partFinish' : 'editor.tools.joinFinish')}
             onPress={() =>
               joined
@@ -112,4 +113,7 @@ export function ControlList(props: ControlListProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: space.md, paddingTop: 0 } });
+const styles = StyleSheet.create({
+  notice: { padding: space.md, paddingTop: 0 },
+  action: { maxWidth: '45%' },
+});

@@ -1,6 +1,6 @@
 import type { EventSummary } from '@orienteering/core';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, EmptyState, Page, PageList, QueryState, Row } from '../../components/kit';
@@ -43,7 +43,6 @@ export function EventsTab(): ReactElement {
   const events = query.data?.events;
   const states = useWindowStates(events ?? []);
   const entries = useMemo(() => inSections(events ?? [], states), [events, states]);
-  const [isPulling, setIsPulling] = useState(false);
 
   useFocusEffect(
     useCallback(() => {
@@ -74,11 +73,7 @@ export function EventsTab(): ReactElement {
       <PageList
         data={entries}
         keyExtractor={({ state, event }) => event?.id ?? state}
-        refreshing={isPulling}
-        onRefresh={() => {
-          setIsPulling(true);
-          void refetch().then(() => setIsPulling(false));
-        }}
+        refresh={refetch}
         ListHeaderComponent={
           <View style={styles.header}>
             {!isEmpty && <Row>{waysIn}</Row>}

@@ -34,6 +34,7 @@ export function HistoryTab(): ReactElement {
     <Page title={t('common.tabs.History')}>
       <PageList
         data={runs}
+        refresh={refetch}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <PastRunCard run={item} />}
         ListHeaderComponent={isIncomplete ? <Notice message={t('history.incomplete')} /> : null}

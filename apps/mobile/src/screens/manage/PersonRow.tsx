@@ -3,15 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  askToConfirm,
-  Card,
-  Icon,
-  IconButton,
-  ListRow,
-  Row,
-  showToast,
-} from '../../components/kit';
+import { askToConfirm, Card, IconButton, ListRow, showToast } from '../../components/kit';
 import { RunBadge } from '../../components/RunBadge';
 import { useAction } from '../../hooks/useApi';
 import { api } from '../../services/api';
@@ -58,12 +50,7 @@ export const PersonRow = memo(function PersonRow({ event, person }: PersonRowPro
           detail={progress || undefined}
           {...(endedRun && {
             onPress: () => navigation.navigate('Review', { runId: endedRun.id }),
-            trailing: (
-              <Row gap="xs">
-                <RunBadge status={endedRun.status} />
-                <Icon name="chevron-forward" size={16} />
-              </Row>
-            ),
+            badge: <RunBadge status={endedRun.status} />,
           })}
         />
       </View>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Row } from '../../components/kit';
 import { useTicking } from '../../hooks/useTicking';
 import { recorder, type LiveRace } from '../../services/race';
-import { COLUMN_WIDTH, space, themedStyles } from '../../theme';
+import { COLUMN_WIDTH, space, TEXT_SCALES, TextScaleLimit, themedStyles } from '../../theme';
 import { formatElapsed } from '../../utils/format';
 import { RaceStatus } from './RaceStatus';
 import { RaceTask } from './RaceTask';
@@ -31,17 +31,19 @@ export function Scoreboard({ race }: { race: LiveRace }): ReactElement {
   return (
     <View style={[styles.board, { paddingTop: top }]}>
       <View style={styles.column}>
-        <Row style={styles.figures}>
-          <AppText variant="hero" role="timer">
-            {formatElapsed(elapsedS)}
-          </AppText>
-          <View accessible role="group" aria-label={`${name}: ${score}`} style={styles.score}>
-            <AppText variant="figure">{score}</AppText>
-            <AppText variant="caption">{name}</AppText>
-          </View>
-        </Row>
-        <RaceTask race={race} elapsedS={elapsedS} />
-        <RaceStatus race={race} nowMs={elapsedS * 1000} />
+        <TextScaleLimit value={TEXT_SCALES.overMap}>
+          <Row style={styles.figures}>
+            <AppText variant="hero" role="timer">
+              {formatElapsed(elapsedS)}
+            </AppText>
+            <View accessible role="group" aria-label={`${name}: ${score}`} style={styles.score}>
+              <AppText variant="figure">{score}</AppText>
+              <AppText variant="caption">{name}</AppText>
+            </View>
+          </Row>
+          <RaceTask race={race} elapsedS={elapsedS} />
+          <RaceStatus race={race} nowMs={elapsedS * 1000} />
+        </TextScaleLimit>
       </View>
     </View>
   );
