@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { localReceipt } from '@orienteering/core';
 import { ORIGIN, squareDraft } from '@orienteering/core/testing';
@@ -15,7 +15,9 @@ test('--help lists the commands, and a wrong command fails with the same list', 
     code: 0,
     stdout: expect.stringMatching(/backup FILE[^]*grant-premium/),
   });
-  expect(await run(['backup'])).toEqual({ code: 1, stdout: '', stderr: help.stdout });
+  for (const wrong of [['backup'], ['--port', '8080']]) {
+    expect(await run(wrong)).toEqual({ code: 1, stdout: '', stderr: help.stdout });
+  }
 });
 
 test('a bad setting, a busy port and a dead database each stop it with one clear line', async () => {
@@ -63,6 +65,18 @@ test('a command aimed at the wrong folder makes no database there', async () => 
   const { stderr } = await run(['backup', join(env.DATA_DIR, 'backup')]);
   expect(stderr).toMatch(/^There is no database in .+ Set DATA_DIR/);
   expect(await readdir(env.DATA_DIR)).toEqual([]);
+});
+
+test('only its owner can read the database or a backup', async () => {
+  const { env, launch, run } = await createInstallation({ DATABASE_URL: '' });
+  await launch();
+  await run(['backup', join(env.DATA_DIR, 'backup')]);
+  const { stderr } = await run(['backup', join(env.DATA_DIR, 'missing/backup')]);
+  expect(stderr).toMatch(/^Cannot write in the folder .+missing /);
+
+  for (const name of ['backup', 'orienteering.sqlite', 'orienteering.sqlite-wal']) {
+    expect((await stat(join(env.DATA_DIR, name))).mode & 0o777).toBe(0o600);
+  }
 });
 
 test.runIf(process.env.TEST_DATABASE_URL)(

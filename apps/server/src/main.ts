@@ -17,15 +17,24 @@ const USAGE = `Usage:
 Settings come from the environment: PORT, HOST, PUBLIC_URL, DATA_DIR, DATABASE_URL and others.
 The package's docs/operators.md lists them all.`;
 
+const OPTIONS = {
+  demo: { type: 'boolean', default: false },
+  help: { type: 'boolean', short: 'h' },
+  version: { type: 'boolean' },
+} as const;
+
+function readArguments() {
+  try {
+    return parseArgs({ options: OPTIONS, allowPositionals: true });
+  } catch {
+    throw new Error(USAGE);
+  }
+}
+
 async function main(): Promise<void> {
-  const { values, positionals } = parseArgs({
-    options: {
-      demo: { type: 'boolean', default: false },
-      help: { type: 'boolean', short: 'h' },
-      version: { type: 'boolean' },
-    },
-    allowPositionals: true,
-  });
+  // The database and its backups hold password hashes and tracks.
+  process.umask(0o077);
+  const { values, positionals } = readArguments();
   if (values.help) return console.log(USAGE);
   if (values.version) return console.log(manifest.version);
 

@@ -5,6 +5,7 @@ import { billingSettingsSchema } from './billing/settings.ts';
 import { builtFile } from './builtFiles.ts';
 import { magicLinkSettingsSchema } from './magicLinks/settings.ts';
 import { mapSettingsSchema } from './maps/settings.ts';
+import { loginUrlSchema } from './settingsGroup.ts';
 import { stravaSettingsSchema } from './strava/settings.ts';
 
 const wholeNumber = (least: number, most: number) =>
@@ -35,9 +36,10 @@ const serverSettingsSchema = z
     PUBLIC_URL: originSchema.optional(),
     DATA_DIR: z.string().optional(),
     WEB_DIR: z.string().default(builtFile('web')),
-    DATABASE_URL: z
-      .url({ protocol: /^postgres(ql)?$/, error: 'Give an address that begins postgres://.' })
-      .optional(),
+    DATABASE_URL: loginUrlSchema(
+      /^postgres(ql)?$/,
+      'postgres://user:password@host/name',
+    ).optional(),
     /** How many reverse proxies stand in front of the server. */
     TRUST_PROXY: wholeNumber(0, 10).default(0),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),

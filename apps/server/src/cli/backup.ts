@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { open, rename, rm } from 'node:fs/promises';
+import { dirname, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import Sqlite from 'better-sqlite3';
 import { sqliteFileIn } from '../db/open.ts';
@@ -36,7 +37,9 @@ export async function backUp(settings: Settings, file: string): Promise<void> {
   requireExistingDatabase(settings);
   if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
   const partial = `${file}.partial`;
-  const handle = await open(partial, 'w', 0o600);
+  const handle = await open(partial, 'w').catch(({ code }) => {
+    throw new Error(`Cannot write in the folder ${dirname(resolve(file))} (${code}).`);
+  });
   try {
     if (settings.databaseUrl) await dumpPostgres(settings.databaseUrl, partial);
     else copySqlite(sqliteFileIn(settings.dataDir), partial);

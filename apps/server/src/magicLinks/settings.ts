@@ -1,6 +1,9 @@
 import { z } from 'zod';
-import { settingsGroup } from '../settingsGroup.ts';
+import { loginUrlSchema, settingsGroup } from '../settingsGroup.ts';
 
 export const magicLinkSettingsSchema = settingsGroup(
-  z.object({ SMTP_URL: z.url({ protocol: /^smtps?$/ }), MAIL_FROM: z.string().includes('@') }),
+  z.object({
+    SMTP_URL: loginUrlSchema(/^smtps?$/, 'smtps://user:password@host:465'),
+    MAIL_FROM: z.string().includes('@'),
+  }),
 );
