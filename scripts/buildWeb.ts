@@ -1,3 +1,4 @@
+// Replaces a folder's content with the browser app, which works offline after one visit.
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { copyFile, readdir, readFile, rm, writeFile } from 'node:fs/promises';
@@ -71,17 +72,11 @@ async function compress(outDir: string): Promise<void> {
   );
 }
 
-/** Replaces the folder's content with the browser app, which works offline after one visit. */
-export async function buildWeb(outDir: string): Promise<void> {
-  const folder = resolve(outDir);
-  await exportApp(folder);
-  await addQrDecoder(folder);
-  await addServiceWorker(folder);
-  await compress(folder);
-}
+const [output] = process.argv.slice(2);
+if (!output) throw new Error('Usage: tsx scripts/buildWeb.ts OUT_DIR');
 
-if (process.argv[1] === import.meta.filename) {
-  const outDir = process.argv[2];
-  if (!outDir) throw new Error('Usage: buildWeb.ts OUT_DIR');
-  await buildWeb(outDir);
-}
+const folder = resolve(output);
+await exportApp(folder);
+await addQrDecoder(folder);
+await addServiceWorker(folder);
+await compress(folder);

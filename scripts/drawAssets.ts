@@ -1,10 +1,10 @@
-// Writes the app's icons and sounds, which are committed. Run it after changing this file.
+// Writes the app's icons and sounds, which are committed.
+// After a change: npx tsx scripts/drawAssets.ts
 import { mkdir, writeFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
+import { fromRoot } from './lib/shell.js';
 
-const assetPath = (name: string): string =>
-  fileURLToPath(new URL(`../apps/mobile/assets/${name}`, import.meta.url));
+const assetPath = (name: string): string => fromRoot('apps/mobile/assets', name);
 
 const GROUND = `<linearGradient id="g" x2="1" y2="1">
   <stop stop-color="#10b981"/><stop offset="1" stop-color="#065f46"/></linearGradient>`;

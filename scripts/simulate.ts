@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { z } from 'zod';
 import { raceCaseSchema, simulateRace } from '../packages/core/src/race/simulate.ts';
+import { asTyped } from './lib/shell.js';
 
 const files = process.argv.slice(2);
 if (files.length === 0) {
@@ -10,8 +10,7 @@ if (files.length === 0) {
 }
 for (const file of files) {
   try {
-    // npm runs scripts from the project's root, wherever the user typed the command.
-    const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '.', file));
+    const bytes = readFileSync(asTyped(file));
     const raceCase = raceCaseSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
     console.log(JSON.stringify(simulateRace(raceCase)));
   } catch (error) {

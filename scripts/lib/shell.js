@@ -8,6 +8,12 @@ export const ROOT = resolve(import.meta.dirname, '../..');
 export const fromRoot = (...parts) => join(ROOT, ...parts);
 
 /**
+ * npm runs scripts from the project's root, wherever the user typed the command.
+ * @param {string} path
+ */
+export const asTyped = (path) => resolve(process.env.INIT_CWD ?? '.', path);
+
+/**
  * Runs a command in the project's root and throws if it fails. Its output goes to standard error,
  * so that installing and building never mix with what a script prints.
  * @param {string} command

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { basename, resolve } from 'node:path';
+import { basename } from 'node:path';
 import { readCourseFile } from '../packages/core/src/formats/index.ts';
+import { asTyped } from './lib/shell.js';
 
 const [file, ...extra] = process.argv.slice(2);
 if (!file || extra.length > 0) {
@@ -8,8 +9,7 @@ if (!file || extra.length > 0) {
   process.exit(1);
 }
 try {
-  // npm runs scripts from the project's root, wherever the user typed the command.
-  const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '.', file));
+  const bytes = readFileSync(asTyped(file));
   console.log(JSON.stringify(readCourseFile(bytes, basename(file))));
 } catch (error) {
   console.error(`${file}: ${(error as Error).message}`);
