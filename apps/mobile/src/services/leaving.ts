@@ -1,3 +1,5 @@
+import { UnreachableError } from '@orienteering/core';
+import { onlineManager } from '@tanstack/react-query';
 import { api, currentToken } from './api';
 import { connect } from './api/connect';
 import { documentsOf } from './documents';
@@ -5,14 +7,24 @@ import { localRuns } from './race';
 import { session } from './session';
 import { clearTiles } from './tiles';
 
+/** Offline, the token waits in memory alone. Should the app end first, it expires by itself. */
+async function revoke(token: string | null): Promise<void> {
+  try {
+    await connect(token).signOut();
+  } catch (error) {
+    if (!(error instanceof UnreachableError)) return;
+    const stopWaiting = onlineManager.subscribe(() => {
+      stopWaiting();
+      void revoke(token);
+    });
+  }
+}
+
 /** Works with no network. The user's unsent runs and unsaved drafts wait here for their return. */
 export async function signOut(): Promise<void> {
   const token = await currentToken();
   await session.end();
-  // A token that cannot be revoked now is gone from the phone, and expires by itself.
-  connect(token)
-    .signOut()
-    .catch(() => {});
+  void revoke(token);
   await clearTiles();
 }
 
