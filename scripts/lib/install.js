@@ -24,9 +24,11 @@ function matchesLockFile() {
 /** @param {string[]} args */
 function npm(...args) {
   const cli = process.env.npm_execpath;
-  // An outer `npm install -g` of this repository would otherwise hand down its own destination.
+  // An outer `npm install -g` of this repository would otherwise hand down its own
+  // destination, and an `--allow-scripts` that npm refuses inside a project.
+  const env = { ...process.env, npm_config_allow_scripts: undefined };
   const here = [...args, '--global=false', '--location=project', '--prefix', fromRoot()];
-  return cli ? run(process.execPath, [cli, ...here]) : run('npm', here);
+  return cli ? run(process.execPath, [cli, ...here], { env }) : run('npm', here, { env });
 }
 
 /** Leaves compiling to `ensureSqlite`, so that only commands that need a database wait for it. */
