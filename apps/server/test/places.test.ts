@@ -52,6 +52,7 @@ describe('place search', () => {
       'Perth Amboy, NJ, United States',
     ]);
     expect(found('Perth, united k')[0]).toBe('Perth, United Kingdom');
+    expect(found('Perth, UK')[0]).toBe('Perth, United Kingdom');
     expect(found('Perth, NJ')[0]).toBe('Perth Amboy, NJ, United States');
   });
 

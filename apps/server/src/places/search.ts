@@ -10,6 +10,7 @@ const WHOLE_NAME_BONUS = 15;
 const NEWLINE = 10;
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+const shortCountryNames = new Intl.DisplayNames('en', { type: 'region', style: 'short' });
 
 /** Where the first line at or after `prefix` begins. */
 function seek(lines: Buffer, prefix: Buffer): number {
@@ -49,7 +50,7 @@ export function searchIn(index: Buffer): PlaceSearch {
     const countryName = countryNames.of(code)!;
     const country = state ? `${state}, ${countryName}` : countryName;
     const place = { name, country, lat: Number(lat), lon: Number(lon) };
-    return { place, regions: [code, state, countryName] };
+    return { place, regions: [code, state, countryName, shortCountryNames.of(code)!] };
   };
 
   return (query) => {
