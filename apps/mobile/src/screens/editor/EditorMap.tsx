@@ -9,7 +9,7 @@ import {
   type CourseMapHandle,
   type CoursePoint,
 } from '../../components/map';
-import { currentPosition } from '../../services/location';
+import { gps } from '../../services/location';
 import { PALETTES } from '../../theme';
 import { MapOverlay } from './MapOverlay';
 import type { Placing, PlacingMode } from './usePlacing';
@@ -39,7 +39,7 @@ const UNDER_SUMMARY = { top: 24 };
 export function EditorMap(props: EditorMapProps): ReactElement {
   const { course, map, openAt, mode, placing, handle, onChooseMap, compact } = props;
   const { t } = useTranslation();
-  const [position, setPosition] = useState<Awaited<ReturnType<typeof currentPosition>>>();
+  const [position, setPosition] = useState<Awaited<ReturnType<typeof gps.locate>>>();
   const [locating, setLocating] = useState(false);
   const { type, start, finish, controls, punchRadiusM } = course;
   const drawn = useMemo(
@@ -51,7 +51,7 @@ export function EditorMap(props: EditorMapProps): ReactElement {
 
   async function goToPosition(): Promise<void> {
     setLocating(true);
-    const found = await currentPosition().catch(() => undefined);
+    const found = await gps.locate().catch(() => undefined);
     setLocating(false);
     setPosition(found);
     if (found) handle.current?.centreOn(found);
