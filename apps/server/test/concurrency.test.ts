@@ -79,6 +79,18 @@ test('a start and a withdrawal that cross cannot both succeed', async () => {
   });
 });
 
+test('a registration that crosses the deletion of its account leaves nothing behind', async () => {
+  const server = await startServer();
+  const event = await publish(await server.addUser(), openFor(1, server.now()));
+  const entry = { params: event, body: event };
+  await times(20, async () => {
+    const { api } = await server.addUser();
+    const [registered] = await Promise.all([outcome(api.register(entry)), api.deleteMe()]);
+    expect(registered).toBeOneOf(['ok', 'signed_out']);
+  });
+  expect(await server.db.selectFrom('course_snapshots').select('id').execute()).toEqual([]);
+});
+
 test('a run whose pieces all arrive at once is judged', async () => {
   const server = await startServer();
   const owner = await server.addUser();

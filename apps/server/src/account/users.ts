@@ -51,7 +51,8 @@ export async function openSession(
 
 /**
  * Holds the user's row until the transaction ends, so that their requests take turns at a plan's
- * limits. An update that changes nothing is the row lock that both engines understand.
+ * limits, and with the account's deletion. An update that changes nothing is the row lock that both
+ * engines understand.
  */
 export async function lockUser(tx: Db, id: string, now: number): Promise<Plan> {
   const { premium_until } = await tx

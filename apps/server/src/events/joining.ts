@@ -7,6 +7,7 @@ import {
   requireRoomToRegister,
 } from '@orienteering/core';
 import type { EventSummary, RaceEvent } from '@orienteering/core';
+import { lockUser } from '../account/users.ts';
 import { limitFailures, type AttemptLimit } from '../auth/attempts.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/tables.ts';
@@ -63,6 +64,7 @@ export async function joinEvent(
   await tryCode(context, userId, key);
   return transact(context.db, async (tx) => {
     const reader = { db: tx, now: context.now };
+    await lockUser(tx, userId, context.now());
     await lockEvent(tx, key.id);
     const event = await withCourse(tx, await unlock(reader, userId, key));
 
