@@ -147,9 +147,15 @@ describe('runners', () => {
       note: '7',
       stale: true,
     };
-    const shapes = drawRunners([marker], frame, view);
+    const shapes = drawRunners([marker], [], frame, view);
     expect(textsOf(shapes)).toEqual(['A very long name … · 7']);
     expect(all(shapes, 'dot')[0]!.color).toBe(MAP_COLORS.stale);
+  });
+
+  it('have their name turned in from the side of the screen', () => {
+    const atSide = frame.toLatLng({ x: view.x + PHONE.width / 2 - 10, y: view.y });
+    const [name] = all(drawRunners([runner(1, atSide)], [], frame, view), 'text');
+    expect(frame.toPx(name!.at).x + 30).toBeLessThan(view.x + PHONE.width / 2);
   });
 
   it('are thinned in a crowd of 2,000, where only the selected one is named', () => {
@@ -157,7 +163,7 @@ describe('runners', () => {
       ...runner(id, at((id % 50) * 5, id / 8)),
       selected: id === 1234,
     }));
-    const shapes = drawRunners(crowd, frame, view);
+    const shapes = drawRunners(crowd, [], frame, view);
     expect(all(shapes, 'dot').length).toBeLessThanOrEqual(300);
     expect(all(shapes, 'dot').length).toBeGreaterThan(100);
     expect(textsOf(shapes)).toEqual(['Runner 1234']);

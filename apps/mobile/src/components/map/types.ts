@@ -51,7 +51,7 @@ export interface CourseMapHandle {
   centre(): LatLng;
 }
 
-/** The map fills its parent, and opens fitted to the course, or else the map or the position. */
+/** The map fills its parent, and opens on the course and tracks, or else the map or the position. */
 export interface CourseMapViewProps {
   /** Keep this and the two `Seqs` props stable between renders, or the course is laid out again. */
   course: DrawnCourse;

@@ -52,8 +52,9 @@ export function useCamera(
       right: insets.right + clearance.right,
       bottom: insets.bottom + clearance.bottom,
     });
+  const withTracks = (): LatLng[] => subject.concat(...tracks.map(({ points }) => points));
   const openingCamera = (): Camera => {
-    const fitted = fitting(subject);
+    const fitted = fitting(follow ? subject : withTracks());
     // With the runner in the middle, a small course needs twice the room.
     return follow ? cameraOn(follow, Math.max(fitted.zoom - 1, ZOOM.closeUp), insets) : fitted;
   };
@@ -72,7 +73,8 @@ export function useCamera(
   });
   const { top, right, bottom, left } = insets;
   const previewed = still ? course : null;
-  useEffect(() => fitAgain(), [subjectRank, previewed, size, top, right, bottom, left]);
+  const trackCount = tracks.filter(({ points }) => points.length > 0).length;
+  useEffect(() => fitAgain(), [subjectRank, previewed, trackCount, size, top, right, bottom, left]);
 
   // A map added to a course with no points is where the course is about to go.
   const showNewMap = useEffectEvent(() => {
@@ -91,10 +93,7 @@ export function useCamera(
 
   useImperativeHandle(props.ref, () => ({
     fit(points) {
-      const shown = points?.length
-        ? points
-        : subject.concat(...tracks.map((track) => track.points));
-      moveTo(fitting(shown));
+      moveTo(fitting(points?.length ? points : withTracks()));
     },
     centreOn(point) {
       centredOn.current = point;

@@ -69,7 +69,10 @@ export function useScene(
     moving: [
       ...drawDragged(),
       ...drawNearMisses(course, props.nearMisses ?? [], overprint.numbers, frame),
-      ...drawRunners(props.runners ?? [], frame, { ...frame.toPx(camera.centre), ...size }),
+      ...drawRunners(props.runners ?? [], overprint.numbers, frame, {
+        ...frame.toPx(camera.centre),
+        ...size,
+      }),
       ...drawPosition(props),
     ],
     handles,

@@ -24,6 +24,8 @@ export interface Frame {
 export const ZOOM = { least: 2, most: 20, step: 0.25, closeUp: 16, closestFit: 18 } as const;
 /** Room for the symbols and numbers of the outermost controls. */
 const FIT_MARGIN_PX = 44;
+/** A small map has small symbols, and gives up less of itself to the margin. */
+const LEAST_FIT_SHARE = 0.68;
 const ORIGIN_SPACING_PX = 4096;
 
 /** The same for all nearby cameras, so that panning lays nothing out again. */
@@ -67,7 +69,7 @@ export function cameraOn(point: LatLng, zoom: number, insets: MapInsets): Camera
 export function cameraFitting(points: readonly LatLng[], size: Size, insets: MapInsets): Camera {
   const [northWest, southEast] = cornersOf(boundsOf(points));
   const [from, to] = [project(northWest, 0), project(southEast, 0)];
-  const room = (px: number): number => Math.max(px - 2 * FIT_MARGIN_PX, px / 2, 1);
+  const room = (px: number): number => Math.max(px - 2 * FIT_MARGIN_PX, px * LEAST_FIT_SHARE, 1);
   const scale = Math.min(
     room(size.width - insets.left - insets.right) / (to.x - from.x),
     room(size.height - insets.top - insets.bottom) / (to.y - from.y),

@@ -3,7 +3,7 @@ import { i18n } from '../../../i18n';
 import { MAP_COLORS } from '../../../theme/mapColors';
 import type { CourseMapViewProps, DrawnCourse, RunnerMarker } from '../types';
 import type { Frame, Size } from './camera';
-import { circleAt, createLabelPlacer, letteringAt } from './labels';
+import { circleAt, createLabelPlacer, letteringAt, type Obstacle } from './labels';
 import { circleRadiusPx } from './overprint';
 import { DOT_EDGE_PX, type Shape, type ShapeOf } from './shapes';
 
@@ -14,6 +14,10 @@ const MOST_LABELS = 30;
 /** In a larger field, runners who hide each other share one dot. */
 const MOST_DOTS = 300;
 const OFF_SCREEN_PX = 100;
+
+function letteringOf(numbers: readonly ShapeOf<'text'>[], frame: Frame): Obstacle[] {
+  return numbers.map(({ at, text, sizePx }) => letteringAt(frame.toPx(at), text, sizePx));
+}
 
 export function drawPosition({ position }: Pick<CourseMapViewProps, 'position'>): Shape[] {
   if (!position) return [];
@@ -42,7 +46,7 @@ export function drawNearMisses(
   if (nearMisses.length === 0) return [];
   const placeLabel = createLabelPlacer([
     ...controls.map((at) => circleAt(frame.toPx(at), circleRadiusPx(at.lat, frame.zoom))),
-    ...numbers.map(({ at, text, sizePx }) => letteringAt(frame.toPx(at), text, sizePx)),
+    ...letteringOf(numbers, frame),
   ]);
   const color = MAP_COLORS.missed;
   return nearMisses.flatMap(({ seq, lat, lon, distanceM }): Shape[] => {
@@ -79,6 +83,15 @@ function thinOut(crowd: Spotted[]): Spotted[] {
   return kept;
 }
 
+/** What lies beyond the screen, to the left and to the right. */
+function sidesOf({ x, y, width, height }: Pixel & Size): Obstacle[] {
+  return [x - width, x + width].map((side) => ({
+    from: { x: side, y: y - height },
+    to: { x: side, y: y + height },
+    radiusPx: width / 2,
+  }));
+}
+
 function shorten(label: string): string {
   const letters = [...label];
   return letters.length > LONGEST_LABEL
@@ -89,9 +102,11 @@ function shorten(label: string): string {
 /** The runners on or near the screen, named where there is room. */
 export function drawRunners(
   runners: readonly RunnerMarker[],
+  numbers: readonly ShapeOf<'text'>[],
   frame: Frame,
   view: Pixel & Size,
 ): Shape[] {
+  if (runners.length === 0) return [];
   const isNearScreen = ({ x, y }: Pixel): boolean =>
     Math.abs(x - view.x) < view.width / 2 + OFF_SCREEN_PX &&
     Math.abs(y - view.y) < view.height / 2 + OFF_SCREEN_PX;
@@ -100,7 +115,12 @@ export function drawRunners(
     selectedFirst.map((runner) => ({ ...frame.toPx(runner), runner })).filter(isNearScreen),
   );
   const isCrowd = spotted.length > MOST_LABELS;
-  const placeLabel = createLabelPlacer(spotted.map((at) => circleAt(at, 6)));
+  // In a replay, names that dodged every number on the way would flicker.
+  const isReplay = runners.some(({ tail }) => tail);
+  const placeLabel = createLabelPlacer([
+    ...spotted.map((at) => circleAt(at, 6)),
+    ...(isReplay ? [] : [...letteringOf(numbers, frame), ...sidesOf(view)]),
+  ]);
   const [tails, dots, labels]: [Shape[], Shape[], Shape[]] = [[], [], []];
 
   for (const { id, tail, color } of runners) {
