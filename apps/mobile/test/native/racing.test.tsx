@@ -201,6 +201,7 @@ describe('Race', () => {
 
     await runTo(ORIGIN);
     await screen.findByText('You are at the finish');
+    expect(screen.getByText(/^Your time will be 2:0\d,/)).toBeOnTheScreen();
     await press('Keep going');
     await waitFor(() => expect(screen.queryByText('You are at the finish')).toBeNull());
     expect(recorder.get().phase).toBe('racing');

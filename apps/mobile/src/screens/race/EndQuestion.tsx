@@ -1,20 +1,22 @@
-import { isComplete, type Punch, type RaceCourse } from '@orienteering/core';
+import { isComplete } from '@orienteering/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Sheet } from '../../components/kit';
 import { describeMissing } from '../../services/cues';
-import { recorder } from '../../services/race';
+import { recorder, type LiveRace } from '../../services/race';
+import { formatElapsed } from '../../utils/format';
 
 interface EndQuestionProps {
   /** `arrived`: the runner has reached the finish with controls still to get. */
   about: 'finish' | 'arrived' | 'quit';
-  course: RaceCourse;
-  punches: readonly Punch[];
+  race: LiveRace;
   onClose: () => void;
 }
 
 /** Keep going comes last, under the thumb, so that a second stray tap ends nothing. */
-export function EndQuestion({ about, course, punches, onClose }: EndQuestionProps): ReactElement {
+export function EndQuestion({ about, race, onClose }: EndQuestionProps): ReactElement {
+  const { course } = race.setup;
+  const { punches, arrivalMs } = race.state;
   const { t } = useTranslation();
   const isQuit = about === 'quit';
   const isMispunch = course.type !== 'rogaining' && !isComplete(course, punches);
@@ -24,6 +26,9 @@ export function EndQuestion({ about, course, punches, onClose }: EndQuestionProp
       <AppText variant="heading">
         {isQuit ? t('race.quitMessage') : `${describeMissing(course, punches)} ${outlook}`}
       </AppText>
+      {!isQuit && arrivalMs !== null && (
+        <AppText>{t('race.arrival', { time: formatElapsed(arrivalMs / 1000) })}</AppText>
+      )}
       <Button
         label={t(isQuit ? 'race.quitNow' : 'race.finishNow')}
         look={isQuit || isMispunch ? 'danger' : 'primary'}

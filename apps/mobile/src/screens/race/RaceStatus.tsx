@@ -72,7 +72,7 @@ export function RaceStatus({ race, nowMs }: { race: LiveRace; nowMs: number }): 
 
 const styles = StyleSheet.create({
   // One height for both, so that a signal that comes and goes does not shake the map.
-  line: { minHeight: 30 },
+  line: { minHeight: 28, marginTop: space.xs, alignContent: 'center' },
   strip: { paddingHorizontal: space.sm, borderRadius: radius.sm },
   words: { flexShrink: 1 },
 });

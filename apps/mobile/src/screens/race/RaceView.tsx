@@ -78,8 +78,7 @@ export function RaceView({ race }: { race: LiveRace }): ReactElement {
       {(hasArrived || asking) && (
         <EndQuestion
           about={asking ?? 'arrived'}
-          course={course}
-          punches={punches}
+          race={race}
           onClose={asking ? () => setAsking(null) : recorder.keepGoing}
         />
       )}
