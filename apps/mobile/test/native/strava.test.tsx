@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { openAuthSessionAsync, type WebBrowserAuthSessionResult } from 'expo-web-browser';
 import { ToastHost } from '../../src/components/kit';
-import { StravaUploadButton } from '../../src/components/StravaUploadButton';
+import { StravaUploadButton } from '../../src/screens/summary/StravaUploadButton';
 import { queryClient } from '../../src/services/queryClient';
 import { session } from '../../src/services/session';
 import { connectTo } from './support/connect';
@@ -16,7 +16,7 @@ const AGREED = {
   url: 'gpsorienteering://strava?state=s&code=c&scope=read%2Cactivity%3Awrite',
 } as const;
 
-async function showButton({ strava = true, isTestRun = false, stravaLinked = false } = {}) {
+async function showButton({ strava = true, stravaLinked = false } = {}) {
   const { api, user } = await renderApp();
   screen.unmount();
   const server = {
@@ -31,7 +31,7 @@ async function showButton({ strava = true, isTestRun = false, stravaLinked = fal
   jest.mocked(openAuthSessionAsync).mockReset().mockResolvedValue(AGREED);
   render(
     <QueryClientProvider client={queryClient}>
-      <StravaUploadButton runId="run" isTestRun={isTestRun} />
+      <StravaUploadButton runId="run" />
       <ToastHost />
     </QueryClientProvider>,
   );
@@ -77,11 +77,8 @@ test('a run that is pending sync says so, and can be tried again', async () => {
   expect(button()).toBeEnabled();
 });
 
-test.each([
-  [{ strava: false }, /not set up on this server/],
-  [{ isTestRun: true }, /test run stays on this device/],
-])('with %j the button is off and says why', async (options, reason) => {
-  await showButton(options);
-  await screen.findByText(reason);
+test('on a server without Strava, the button is off and says why', async () => {
+  await showButton({ strava: false });
+  await screen.findByText(/not set up on this server/);
   expect(button()).toBeDisabled();
 });

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, Card, Row } from '../../components/kit';
 import { RunBadge } from '../../components/RunBadge';
-import { SyncBadge } from '../../components/SyncBadge';
 import { space } from '../../theme';
 import { formatElapsed, formatMoment } from '../../utils/format';
 import type { PastRun } from './mergeRuns';
+import { SyncBadge } from './SyncBadge';
 
 export function PastRunCard({ run }: { run: PastRun }): ReactElement {
   const { t } = useTranslation();

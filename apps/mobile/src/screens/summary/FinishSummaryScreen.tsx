@@ -4,12 +4,12 @@ import { Button, Card, Page, PageScroll, QueryState } from '../../components/kit
 import { MapLayout } from '../../components/map';
 import { missesWorthShowing } from '../../components/NearMissRow';
 import { RunMap, type RunMapHandle } from '../../components/RunMap';
-import { SplitsTable } from '../../components/SplitsTable';
-import { StravaUploadButton } from '../../components/StravaUploadButton';
 import { useIsPremium } from '../../hooks/useAccount';
 import type { ScreenProps } from '../../navigation/routes';
 import { MissesCard } from './MissesCard';
 import { ResultCard } from './ResultCard';
+import { SplitsTable } from './SplitsTable';
+import { StravaUploadButton } from './StravaUploadButton';
 import { SyncNotice } from './SyncNotice';
 import { useRunReport } from './useRunReport';
 
@@ -20,9 +20,11 @@ export function FinishSummaryScreen(props: ScreenProps<'FinishSummary'>): ReactE
   const map = useRef<RunMapHandle>(null);
   const { report, local, isOnServer, source } = useRunReport(runId);
   const { course, nearMisses, status } = report ?? {};
+  // A scatter run that has finished had all the controls that it needed.
+  const isSettled = status === 'dnf' || (status === 'finished' && course?.type === 'scatter');
   const misses = useMemo(
-    () => (course && nearMisses && status !== 'dnf' ? missesWorthShowing(course, nearMisses) : []),
-    [course, nearMisses, status],
+    () => (course && nearMisses && !isSettled ? missesWorthShowing(course, nearMisses) : []),
+    [course, nearMisses, isSettled],
   );
   if (!report) {
     return (
@@ -69,9 +71,7 @@ export function FinishSummaryScreen(props: ScreenProps<'FinishSummary'>): ReactE
               onPress={() => props.navigation.navigate('TrackCompare', { runId })}
             />
           )}
-          {local?.sync !== 'refused' && (
-            <StravaUploadButton runId={runId} isTestRun={local?.sync === 'phoneOnly'} />
-          )}
+          {(isOnServer || local?.sync === 'pending') && <StravaUploadButton runId={runId} />}
           {(punches.length > 0 || elapsedS !== null) && (
             <Card title={t('summary.splits.title')}>
               <SplitsTable course={report.course} punches={punches} elapsedS={elapsedS} />

@@ -1,10 +1,10 @@
 import { isApiError } from '@orienteering/core';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/kit';
-import { connectStrava, uploadRun } from '../services/strava';
-import { describeError } from '../utils/format';
-import { useAccount } from './useAccount';
-import { useAction } from './useApi';
+import { showToast } from '../../components/kit';
+import { useAccount } from '../../hooks/useAccount';
+import { useAction } from '../../hooks/useApi';
+import { connectStrava, uploadRun } from '../../services/strava';
+import { describeError } from '../../utils/format';
 
 interface StravaUpload {
   start(): void;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LocalRun } from '../services/race';
-import { Badge } from './kit';
+import { Badge } from '../../components/kit';
+import type { LocalRun } from '../../services/race';
 
 /** Says so when the server does not have the whole of a run. */
 export function SyncBadge({ sync }: { sync?: LocalRun['sync'] }): ReactElement | null {

@@ -1,25 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useAccount, useServerInfo } from '../hooks/useAccount';
-import { useApiQuery } from '../hooks/useApi';
-import { useStravaUpload } from '../hooks/useStrava';
-import { AppText, Button } from './kit';
+import { AppText, Button } from '../../components/kit';
+import { useAccount, useServerInfo } from '../../hooks/useAccount';
+import { useApiQuery } from '../../hooks/useApi';
+import { useStravaUpload } from './useStravaUpload';
 
-interface StravaUploadButtonProps {
-  runId: string;
-  /** The server never gets a test run, so it has nothing to upload. */
-  isTestRun?: boolean;
-}
-
-export function StravaUploadButton({
-  runId,
-  isTestRun,
-}: StravaUploadButtonProps): ReactElement | null {
+export function StravaUploadButton({ runId }: { runId: string }): ReactElement | null {
   const { t } = useTranslation();
   const account = useAccount();
   const isOff = useServerInfo()?.strava === false;
-  const run = useApiQuery('getRun', { params: { id: runId } }, { enabled: !isTestRun }).data;
+  const run = useApiQuery('getRun', { params: { id: runId } }).data;
   const upload = useStravaUpload(runId);
   const activityId = upload.activityId ?? run?.stravaActivityId;
 
@@ -41,12 +32,12 @@ export function StravaUploadButton({
         look="outline"
         icon="cloud-upload-outline"
         busy={upload.busy}
-        disabled={isOff || isTestRun}
+        disabled={isOff}
         onPress={upload.start}
       />
-      {(isOff || isTestRun) && (
+      {isOff && (
         <AppText variant="caption" ink="muted" centred>
-          {t(isOff ? 'strava.notConfigured' : 'strava.testRun')}
+          {t('strava.notConfigured')}
         </AppText>
       )}
     </>

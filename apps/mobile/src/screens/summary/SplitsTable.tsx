@@ -2,13 +2,13 @@ import { splitsOf, type Punch, type RaceCourse, type Split } from '@orienteering
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { space, themedStyles } from '../theme';
-import { formatElapsed } from '../utils/format';
-import { AppText, Row } from './kit';
+import { AppText, Row } from '../../components/kit';
+import { space, themedStyles } from '../../theme';
+import { formatElapsed } from '../../utils/format';
 
 interface SplitsTableProps {
   course: RaceCourse;
-  punches: readonly (Pick<Punch, 'seq' | 'atMs'> & Partial<Pick<Punch, 'method'>>)[];
+  punches: readonly Punch[];
   elapsedS: number | null;
 }
 
