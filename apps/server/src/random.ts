@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
 import type { RandomSource } from '@orienteering/core';
 
 export function randomSecret(bytes = 32): string {
@@ -7,7 +7,7 @@ export function randomSecret(bytes = 32): string {
 
 /** What the database holds in place of a secret. */
 export function digestOf(text: string): string {
-  return createHash('sha256').update(text).digest('base64url');
+  return hash('sha256', text, 'base64url');
 }
 
 export const RANDOM: RandomSource = { id: randomUUID, secret: () => randomSecret(12) };

@@ -21,13 +21,14 @@ const roundTo = (value: number, steps: number): number => Math.round(value * ste
 
 /** Phone and server must judge the same numbers, so the rules only ever see what is stored. */
 export function toStoredPrecision(fix: RawFix): RawFix {
-  return {
+  const stored: RawFix = {
     atMs: roundTo(fix.atMs, 1),
     lat: roundTo(fix.lat, 1e6),
     lon: roundTo(fix.lon, 1e6),
     accuracyM: fix.accuracyM === null || fix.accuracyM < 0 ? null : roundTo(fix.accuracyM, 10),
-    ...(fix.mocked && { mocked: true }),
   };
+  if (fix.mocked) stored.mocked = true;
+  return stored;
 }
 
 export function isAccurateEnough(accuracyM: number, radiusM: number): boolean {

@@ -28,7 +28,7 @@ export function packFixes(fixes: readonly Fix[]): Uint8Array {
     // The first time is no interval, so it predicts nothing.
     last = { atMs: fix.atMs, intervalMs: index === 0 ? 0 : intervalMs, lat, lon, accuracy };
   });
-  return Uint8Array.from(bytes);
+  return new Uint8Array(bytes);
 }
 
 export function unpackFixes(bytes: Uint8Array): Fix[] {
