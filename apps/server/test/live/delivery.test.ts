@@ -1,3 +1,4 @@
+import { publish } from '@orienteering/core/testing';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { sweep } from '../../src/sweep.ts';
@@ -6,9 +7,9 @@ import { HOUR_MS, startServer } from '../support/server.ts';
 import { liveScene } from './scene.ts';
 
 test("a position reaches its own event's followers, and no other's", async () => {
-  const { address, owner, runner, follower, publish, connect, follow, position } =
+  const { address, owner, runner, follower, settings, connect, follow, position } =
     await liveScene();
-  const elsewhere = await followLive(address, owner.token, (await publish()).id);
+  const elsewhere = await followLive(address, owner.token, (await publish(owner, settings)).id);
   const watchers = [await follow(follower), await follow(owner)];
   (await connect(runner)).send(position({ lastSeq: 2 }));
 

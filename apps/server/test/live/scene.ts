@@ -1,19 +1,16 @@
 import type { LivePosition } from '@orienteering/core';
-import { ORIGIN, squareDraft } from '@orienteering/core/testing';
+import { openFor, ORIGIN, publish } from '@orienteering/core/testing';
 import { connectLive, followLive } from '../support/liveClient.ts';
-import { DAY_MS, startServer, type TestUser } from '../support/server.ts';
+import { startServer, type TestUser } from '../support/server.ts';
 
 /** A live event with a premium owner, a free runner out on the course and a premium follower. */
 export async function liveScene() {
   const server = await startServer();
   const address = await server.listen();
   const owner = await server.addUser({ premium: true });
-  const course = await owner.api.createCourse({ body: squareDraft() });
   const { now } = server.clock;
-  const settings = { name: 'Night race', opensAt: now, closesAt: now + 60 * DAY_MS };
-  const publish = () =>
-    owner.api.publishEvent({ body: { ...settings, courseId: course.id, liveEnabled: true } });
-  const event = await publish();
+  const settings = { ...openFor(60 * 24, now), liveEnabled: true };
+  const event = await publish(owner, settings);
   const entry = { params: { id: event.id }, body: { code: event.code } };
 
   const register = async (user: TestUser) => (await user.api.register(entry)).myRun!.id;
@@ -33,7 +30,7 @@ export async function liveScene() {
 
   return {
     ...{ server, address, owner, event, entry, runner, runId, follower },
-    ...{ publish, register, start, quit },
+    ...{ settings, register, start, quit },
     turnLiveOff: () =>
       owner.api.updateEvent({ params: entry.params, body: { ...settings, liveEnabled: false } }),
     connect: (user?: TestUser) => connectLive(address, user?.token),
