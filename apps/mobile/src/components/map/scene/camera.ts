@@ -1,5 +1,13 @@
-import { boundsOf, clamp, cornersOf, longitudeNear, metresPerPxAt } from '@orienteering/core';
-import { project, unproject, worldPx } from '@orienteering/core';
+import {
+  boundsOf,
+  clamp,
+  cornersOf,
+  longitudeNear,
+  metresPerPxAt,
+  project,
+  unproject,
+  worldPx,
+} from '@orienteering/core';
 import type { Bounds, LatLng, Pixel } from '@orienteering/core';
 import type { MapInsets } from '../types';
 
