@@ -56,9 +56,9 @@ test('an Android release declares what a race needs, and no microphone, backup o
     'CAMERA',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
-    'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
   ]);
@@ -66,6 +66,10 @@ test('an Android release declares what a race needs, and no microphone, backup o
   expect(manifest).toContain('android:allowBackup="false"');
   expect(manifest).toContain('android:scheme="gpsorienteering"');
   expect(manifest).not.toContain('usesCleartextTraffic="true"');
+  // Without a launch screen of its own, the app opens on the template's placeholder.
+  expect(await read('android/app/src/main/res/values/styles.xml')).toContain(
+    'postSplashScreenTheme',
+  );
   expect(await read('android/app/build.gradle')).toContain("applicationId 'org.club.races'");
 });
 
