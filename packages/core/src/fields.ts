@@ -18,7 +18,7 @@ export function nameSchema(maxLength: number): z.ZodString {
   return z
     .string('Enter a name.')
     .trim()
-    .min(1, 'Enter a name.')
+    .refine((name) => /[^\s\p{Default_Ignorable_Code_Point}]/u.test(name), 'Enter a name.')
     .max(maxLength, `Use at most ${maxLength} characters.`)
     .refine((name) => !/[\p{Cc}\p{Cs}]/u.test(name), 'Use one line of ordinary text.');
 }
