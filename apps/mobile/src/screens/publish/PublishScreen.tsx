@@ -66,10 +66,9 @@ function PublishForm({ course, navigation }: { course: Course } & Pick<Props, 'n
     { name: course.name, ...windowPresets(openedAt).week, liveEnabled: false },
     publish.isSuccess,
   );
-  const submit = form.handleSubmit((settings) => {
-    if (settings.closesAt <= serverNow()) form.setError('closesAt', { message: t('publish.past') });
-    else publish.mutate(settings, { onError: (error) => showOnForm(form, error) });
-  });
+  const submit = form.handleSubmit((settings) =>
+    publish.mutate(settings, { onError: (error) => showOnForm(form, error) }),
+  );
 
   const eventId = publish.data?.id;
   useEffect(() => {
