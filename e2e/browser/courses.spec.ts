@@ -7,6 +7,7 @@ import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { redKmz } from '../../apps/server/test/support/maps.ts';
 import { button, latestCourse, openTab, pickFile, tapOutCourse } from './support/editing.ts';
 import { expect, expectAccessible, test } from './support/index.ts';
+import { resultCard } from './support/racing.ts';
 
 function courseFile(): string {
   const places = { S1: at(0, 0), 31: at(200, 0), 32: at(200, 200), A: at(0, 200), F1: at(20, 0) };
@@ -62,10 +63,10 @@ test('a premium type opens Upgrade, and the work is there afterwards', async ({ 
   expect((await api.listCourses()).courses).toMatchObject([{ type: 'freeOrder', controlCount: 2 }]);
 });
 
-test('several courses are imported with one map, after two refused files', async ({
+test('an upgrade imports a whole file with one map, and two events share a window', async ({
   newPerson,
 }) => {
-  const { page, api } = await newPerson({ plan: 'premium', path: '/my-courses' });
+  const { page, api } = await newPerson({ path: '/my-courses' });
   await button(page, 'Import a file').click();
   await pickFile(
     page,
@@ -77,12 +78,17 @@ test('several courses are imported with one map, after two refused files', async
 
   await pickFile(page, 'Choose a file', 'club.xml', courseFile());
   await expect(page.getByText('About this file')).toBeVisible();
+  await expect(button(page, 'Import 1 course')).toBeVisible();
+  await button(page, 'See Premium').click();
+  await button(page, /^Subscribe/).click();
+  await expect(button(page, 'Import 3 courses')).toBeVisible();
   await page.getByRole('checkbox', { name: /Spare/ }).click();
+  await page.getByRole('radio', { name: 'GPS or QR' }).click();
   await button(page, 'Change the name or type of Short').click();
   await page.getByRole('radio', { name: 'Scatter' }).click();
   await button(page, 'Done').click();
   await pickFile(page, 'Upload a KMZ map', 'empty.kmz', mapToKmz([]));
-  await expect(page.getByRole('alert')).toContainText(/map/i);
+  await expect(page.getByText('This KMZ holds no map image')).toBeVisible();
   await pickFile(page, 'Upload a KMZ map', 'club.kmz', await redKmz());
   await expect(page.getByRole('radio', { name: /club.*Added/ })).toBeChecked();
   await expectAccessible(page);
@@ -97,7 +103,43 @@ test('several courses are imported with one map, after two refused files', async
   const [{ courses }, { maps }] = await Promise.all([api.listCourses(), api.listMaps()]);
   const imported = await Promise.all(courses.map(({ id }) => api.getCourse({ params: { id } })));
   const { id } = maps.find(({ status }) => status === 'ready')!;
-  expect(imported.map(({ mapId }) => mapId)).toEqual([id, id]);
+  const shared = { mapId: id, punchMethod: 'both' };
+  expect(imported).toMatchObject([shared, shared]);
+
+  await button(page, 'Back').click();
+  for (const [name, window] of [
+    ['Long', 'Tomorrow'],
+    ['Short', 'Same as Long'],
+  ]) {
+    await button(page, `Actions for ${name}`).click();
+    await button(page, 'Publish').click();
+    await page.getByRole('radio', { name: window }).click();
+    await button(page, 'Publish').click();
+    await expect(page.getByText('Event code')).toBeVisible();
+    await button(page, 'Back').click();
+  }
+  const [long, short] = (await api.listEvents()).events;
+  expect(short).toMatchObject({ name: 'Short', opensAt: long!.opensAt, closesAt: long!.closesAt });
+  await button(page, 'Actions for Short').click();
+  await button(page, 'Manage event').click();
+  await expect(page.getByText(short!.code, { exact: true })).toBeVisible();
+});
+
+test('a test run of several track chunks has its summary, and locks nothing', async ({
+  newAccount,
+  openApp,
+}) => {
+  const owner = await newAccount({ plan: 'premium' });
+  const body = squareDraft({ type: 'rogaining', timeLimitMin: 60, penaltyPerMin: 1 });
+  const { id } = await owner.api.createCourse({ body });
+  const page = await openApp({ as: owner, path: `/course/${id}` });
+  await openTab(page, 'Controls');
+  await button(page, 'More points for control 102').click();
+  await button(page, 'More actions').click();
+  await button(page, 'Test run').click();
+  await button(page, 'Try it with a simulated runner').click();
+  await expect(resultCard(page)).toContainText(/40\s*points/i, { timeout: 60_000 });
+  expect(await latestCourse(owner.api)).toMatchObject({ status: 'draft', locked: false });
 });
 
 test('courses are searched, duplicated, archived, restored and deleted', async ({

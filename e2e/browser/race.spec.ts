@@ -208,7 +208,7 @@ test('a missed punch goes from a request for review to an adjusted result', asyn
 
   await desk.goto(`/run/${id}/review`);
   await desk.getByRole('button', { name: 'Grant all' }).click();
-  await expect(desk.getByText('No missed controls to review.')).toBeVisible();
+  await expect(desk.getByText('No control is missing.')).toBeVisible();
   await expect(desk.getByRole('button', { name: /^Undo control/ })).toHaveCount(2);
   await expectAccessible(desk);
 
