@@ -78,3 +78,7 @@ export function tileSpan(
   const column = (x: number): number => Math.floor(x / TILE_PX);
   return { left: column(from.x), top: row(from.y), right: column(to.x), bottom: row(to.y) };
 }
+
+export function isWithin({ south, west, north, east }: Bounds, { lat, lon }: LatLng): boolean {
+  return lat >= south && lat <= north && lon >= west && lon <= east;
+}

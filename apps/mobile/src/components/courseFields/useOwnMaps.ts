@@ -1,4 +1,4 @@
-import type { CourseMap, LatLng } from '@orienteering/core';
+import { isWithin, type CourseMap, type LatLng } from '@orienteering/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { usableData } from '../kit';
 import { useApiQuery } from '../../hooks/useApi';
@@ -27,8 +27,6 @@ export function useOwnMap(mapId: string | null): CourseMap | undefined {
 }
 
 /** False for a map that is not ready. */
-export function covers({ tiles }: CourseMap, { lat, lon }: LatLng): boolean {
-  if (!tiles) return false;
-  const { south, west, north, east } = tiles.bounds;
-  return lat >= south && lat <= north && lon >= west && lon <= east;
+export function covers({ tiles }: CourseMap, point: LatLng): boolean {
+  return !!tiles && isWithin(tiles.bounds, point);
 }

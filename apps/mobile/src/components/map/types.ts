@@ -57,7 +57,7 @@ export interface CourseMapViewProps {
   course: DrawnCourse;
   /** The organiser's own map. */
   map?: CourseMap | null;
-  /** Where to open when there is neither a point of the course nor a map. */
+  /** Where to open while the course has no points, unless the organiser's map is elsewhere. */
   openAt?: readonly LatLng[];
   showPunchCircles?: boolean;
   punchedSeqs?: readonly number[];

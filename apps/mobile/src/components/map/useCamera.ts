@@ -1,4 +1,4 @@
-import { clamp, cornersOf, type LatLng } from '@orienteering/core';
+import { clamp, cornersOf, isWithin, type LatLng } from '@orienteering/core';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { RefObject } from 'react';
 import type { TileSources } from '../../services/tiles/sources';
@@ -17,7 +17,7 @@ function subjectsOf(props: CourseMapViewProps, { own, base }: TileSources): (rea
   const isLocal = base && base.bounds.east - base.bounds.west < WIDEST_OPENING_DEGREES;
   return [
     [start, ...controls, finish].filter((point) => point !== null),
-    own ? cornersOf(own.bounds) : [],
+    own && !props.openAt?.some((point) => isWithin(own.bounds, point)) ? cornersOf(own.bounds) : [],
     props.openAt ?? [],
     props.position ? [props.position] : [],
     isLocal ? cornersOf(base.bounds) : [],
