@@ -3,18 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  AppText,
-  Button,
-  Card,
-  Detail,
-  Page,
-  PageScroll,
-  Row,
-  showToast,
-} from '../../components/kit';
+import { AppText, Button, Card, Detail, Page, PageScroll } from '../../components/kit';
 import { CourseMapView } from '../../components/map';
-import { useIsPremium, usePremiumGate } from '../../hooks/useAccount';
 import { useLocalRuns } from '../../hooks/useLocalRuns';
 import { useWindowState } from '../../hooks/useWindowStates';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,6 +13,7 @@ import { formatWindow } from '../../utils/format';
 import { CourseRules } from './CourseRules';
 import { EventAction } from './EventAction';
 import { describeEventCourse, EventBadges } from './EventFacts';
+import { FollowButtons } from './FollowButtons';
 import { LeaveButton } from './LeaveButton';
 import { TopResults } from './TopResults';
 import { localRunOf, unsyncedStatus } from './localRun';
@@ -41,17 +32,9 @@ function EventDetails({ event }: { event: RaceEvent }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const isPremium = useIsPremium();
-  const gate = usePremiumGate();
   const state = useWindowState(event);
   const localRun = localRunOf(event, useLocalRuns());
   const eventId = event.id;
-
-  function openLiveMap(): void {
-    // Premium would not help here, so it is not offered.
-    if (!event.liveEnabled) showToast(t('events.detail.liveOff'), 'info');
-    else gate('live', () => navigation.navigate('LiveMap', { eventId }));
-  }
 
   const organiser = t('events.by', { name: event.ownerName });
   return (
@@ -90,22 +73,7 @@ function EventDetails({ event }: { event: RaceEvent }): ReactElement {
             />
           </View>
         </Card>
-        <Row>
-          <Button
-            grow={1}
-            look="outline"
-            icon="podium-outline"
-            label={t('results.title')}
-            onPress={() => navigation.navigate('Results', { eventId })}
-          />
-          <Button
-            grow={1}
-            look="outline"
-            icon={isPremium ? 'radio-outline' : 'diamond-outline'}
-            label={t('events.live')}
-            onPress={openLiveMap}
-          />
-        </Row>
+        <FollowButtons event={event} />
         <CourseRules event={event} />
         <TopResults event={event} />
         {!localRun && <LeaveButton event={event} />}

@@ -3,13 +3,13 @@ import { resultsToCsv } from '@orienteering/core/formats';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { askToConfirm, Button, Card, ListRow, Row, showToast } from '../../components/kit';
-import { usePremiumGate } from '../../hooks/useAccount';
+import { askToConfirm, Card, ListRow, showToast } from '../../components/kit';
 import { useAction } from '../../hooks/useApi';
 import { useWindowState } from '../../hooks/useWindowStates';
 import { api } from '../../services/api';
 import { shareFile } from '../../services/sharing';
 import { formatWindow } from '../../utils/format';
+import { FollowButtons } from '../events/FollowButtons';
 import { keepEvent } from '../events/useEnterEvent';
 import { LiveSwitch } from '../publish/LiveSwitch';
 import { changeEvent } from './changeEvent';
@@ -52,7 +52,6 @@ export function EventTools({ event }: { event: RaceEvent }): ReactElement {
   const navigation = useNavigation();
   const { id: eventId, courseId } = event;
   const isClosed = useWindowState(event) === 'closed';
-  const gate = usePremiumGate();
   const change = useAction(changeEvent);
   const exportResults = useAction(async () => {
     const { results } = await api.getResults({ params: { id: eventId } });
@@ -66,24 +65,7 @@ export function EventTools({ event }: { event: RaceEvent }): ReactElement {
 
   return (
     <>
-      <Row>
-        <Button
-          grow={1}
-          look="outline"
-          icon="podium-outline"
-          label={t('manage.results')}
-          onPress={() => navigation.navigate('Results', { eventId })}
-        />
-        {event.liveEnabled && (
-          <Button
-            grow={1}
-            look="outline"
-            icon="radio-outline"
-            label={t('manage.liveMap')}
-            onPress={() => gate('live', () => navigation.navigate('LiveMap', { eventId }))}
-          />
-        )}
-      </Row>
+      <FollowButtons event={event} />
       <Card>
         <ListRow
           icon="calendar-outline"
