@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { COURSE_TYPES, raceCourseSchema } from '../course/schema.ts';
+import { COURSE_TYPES, LARGEST_PUNCH_RADIUS_M, raceCourseSchema } from '../course/schema.ts';
 import { idSchema, instantSchema, latLngShape } from '../fields.ts';
 import { LIMITS } from '../limits.ts';
+import { WORST_USABLE_ACCURACY_M } from '../race/fix.ts';
 import { nearMissSchema } from '../race/nearMiss.ts';
 import { runNoteSchema } from '../race/notes.ts';
 import { mapSchema } from './maps.ts';
@@ -11,8 +12,8 @@ export const runStatusSchema = z.enum(['registered', 'running', 'finished', 'mis
 export type RunStatus = z.infer<typeof runStatusSchema>;
 
 /** Milliseconds since Start, on the race clock. */
-export const raceTimeSchema = z.int().min(0).max(LIMITS.raceMs, 'A race lasts at most 48 hours.');
-export const seqSchema = z.int().min(1).max(LIMITS.controlsPerCourse);
+const raceTimeSchema = z.int().min(0).max(LIMITS.raceMs, 'A race lasts at most 48 hours.');
+const seqSchema = z.int().min(1).max(LIMITS.controlsPerCourse);
 
 const standingShape = {
   /** The participant's id. */
@@ -42,7 +43,7 @@ export type Result = z.infer<typeof resultSchema>;
 /** Null once the organiser has deleted their account or removed the runner. */
 const eventShape = { eventId: idSchema.nullable(), eventName: z.string() };
 
-export const runSummarySchema = z.object({
+const runSummarySchema = z.object({
   ...standingShape,
   ...eventShape,
   courseType: z.enum(COURSE_TYPES),
@@ -51,7 +52,7 @@ export const runSummarySchema = z.object({
 });
 export type RunSummary = z.infer<typeof runSummarySchema>;
 
-export const runSchema = z.object({
+const runSchema = z.object({
   ...standingShape,
   ...eventShape,
   course: raceCourseSchema,
@@ -70,17 +71,17 @@ export const runSchema = z.object({
 });
 export type Run = z.infer<typeof runSchema>;
 
-export const reviewSchema = z.object({
+const reviewSchema = z.object({
   nearMisses: z.array(nearMissSchema),
   /** The near misses that have been granted, as they stood at the time. */
   grants: z.array(nearMissSchema),
 });
 export type Review = z.infer<typeof reviewSchema>;
 
-export const trackPointSchema = z.object({
+const trackPointSchema = z.object({
   atMs: raceTimeSchema,
   ...latLngShape,
-  accuracyM: z.number().min(0).max(50),
+  accuracyM: z.number().min(0).max(WORST_USABLE_ACCURACY_M),
   mocked: z.boolean().optional(),
 });
 
@@ -115,7 +116,7 @@ const punchUploadSchema = z.object({
   controlId: idSchema,
   atMs: raceTimeSchema,
   method: z.enum(['gps', 'qr']),
-  distanceM: z.number().min(0).max(50).nullable(),
+  distanceM: z.number().min(0).max(LARGEST_PUNCH_RADIUS_M).nullable(),
   /** With `qr`: what was scanned. The server checks its secret. */
   qrText: qrTextSchema.optional(),
 });

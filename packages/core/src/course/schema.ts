@@ -6,6 +6,7 @@ import { LIMITS } from '../limits.ts';
 export const COURSE_TYPES = ['standard', 'freeOrder', 'rogaining', 'scatter'] as const;
 export const PUNCH_METHODS = ['gps', 'qr', 'both'] as const;
 export const DEFAULT_PUNCH_RADIUS_M = 15;
+export const LARGEST_PUNCH_RADIUS_M = 50;
 export const DEFAULT_CONTROL_POINTS = 10;
 export const MOST_CONTROL_POINTS = 1000;
 export const COURSE_NAME_MAX_LENGTH = 60;
@@ -20,7 +21,7 @@ const settingsShape = {
   name: nameSchema(COURSE_NAME_MAX_LENGTH),
   type: z.enum(COURSE_TYPES).default('standard'),
   punchMethod: z.enum(PUNCH_METHODS).default('gps'),
-  punchRadiusM: wholeNumberSchema(5, 50).default(DEFAULT_PUNCH_RADIUS_M),
+  punchRadiusM: wholeNumberSchema(5, LARGEST_PUNCH_RADIUS_M).default(DEFAULT_PUNCH_RADIUS_M),
   start: z.object(latLngShape, 'Place the start on the map.'),
   finish: z.object(latLngShape, 'Place the finish on the map.'),
   timeLimitMin: wholeNumberSchema(1, LIMITS.raceMs / 60_000)

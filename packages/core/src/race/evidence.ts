@@ -24,7 +24,7 @@ export interface Verdict extends Outcome {
  * The one order in which phone and server both read evidence, however it arrived: by time, and
  * within a millisecond the fix, then grants, actions and the end.
  */
-export function inRaceOrder({ fixes, actions, end, grants = [] }: Evidence): RaceInput[] {
+function inRaceOrder({ fixes, actions, end, grants = [] }: Evidence): RaceInput[] {
   const inputs: RaceInput[] = [
     ...fixes.map((fix) => ({ kind: 'fix' as const, ...fix })),
     ...[...grants]

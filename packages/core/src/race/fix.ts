@@ -32,7 +32,7 @@ export function toStoredPrecision(fix: RawFix): RawFix {
 }
 
 export function isAccurateEnough(accuracyM: number, radiusM: number): boolean {
-  return accuracyM <= 2 * radiusM;
+  return accuracyM <= Math.min(2 * radiusM, WORST_USABLE_ACCURACY_M);
 }
 
 export function reaches(fix: Fix, distanceM: number, radiusM: number): boolean {

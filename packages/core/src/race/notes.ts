@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { RaceCourse } from '../course/schema.ts';
 import { distanceM, legLengthsM, type LatLng } from '../geo/distance.ts';
 import { cleanTrack, trackUntil } from '../track/clean.ts';
-import { FASTEST_RUNNER_M_PER_S, isAway } from './fix.ts';
+import { FASTEST_RUNNER_M_PER_S, isAway, reaches } from './fix.ts';
 import type { Fix, Punch } from './types.ts';
 
 export const runNoteSchema = z.union([
@@ -34,14 +34,20 @@ export function notesOn(
   punches: readonly Punch[],
   finishMs: number | null,
 ): RunNote[] {
-  const track = cleanTrack(trackUntil(fixes, finishMs));
+  const recorded = trackUntil(fixes, finishMs);
+  const track = cleanTrack(recorded);
   const awayNote = (kind: 'startedAway' | 'endedAway', from: LatLng, fix?: Fix): RunNote[] => {
     const metres = fix ? distanceM(fix, from) : 0;
     return fix && isAway(fix, metres, course.punchRadiusM)
       ? [{ kind, distanceM: Math.round(metres) }]
       : [];
   };
-  const endedAway = finishMs === null ? [] : awayNote('endedAway', course.finish, track.at(-1));
+  // Cleaning may drop the very fix that the rules took as the arrival.
+  const last = recorded.at(-1);
+  const arrived =
+    last?.atMs === finishMs && reaches(last, distanceM(last, course.finish), course.punchRadiusM);
+  const endedAway =
+    finishMs === null || arrived ? [] : awayNote('endedAway', course.finish, track.at(-1));
   const notes = [...awayNote('startedAway', course.start, track[0]), ...endedAway];
   if (fixes.some((fix) => fix.mocked)) notes.push({ kind: 'mocked' });
   // Someone who tapped Finish out in the forest never ran the last leg.

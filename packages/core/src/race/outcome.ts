@@ -18,6 +18,14 @@ export function latePenalty(course: RaceCourse, elapsedS: number): number {
   return course.penaltyPerMin! * Math.ceil(Math.max(0, elapsedS - course.timeLimitMin! * 60) / 60);
 }
 
+export function rogainingPoints(
+  course: RaceCourse,
+  punches: readonly Punch[],
+  elapsedS: number,
+): number {
+  return Math.max(0, controlPoints(course, punches) - latePenalty(course, elapsedS));
+}
+
 export function outcomeOf(
   course: RaceCourse,
   { punches, end }: Pick<RaceState, 'punches' | 'end'>,
@@ -27,7 +35,7 @@ export function outcomeOf(
   }
   const elapsedS = Math.floor(end.finishMs / 1000);
   if (course.type === 'rogaining') {
-    const points = Math.max(0, controlPoints(course, punches) - latePenalty(course, elapsedS));
+    const points = rogainingPoints(course, punches, elapsedS);
     return { status: 'finished', elapsedS, points, punches };
   }
   const status = isComplete(course, punches) ? 'finished' : 'mispunch';

@@ -50,7 +50,7 @@ export type Cue = { atMs: number } & (
   | { kind: 'ended' }
 );
 
-/** Plain data of bounded size, so that it can be stored with every fix. */
+/** Plain data of bounded size, so that a fix costs the same however long the race has run. */
 export interface RaceState {
   /** In the order they were made. */
   punches: readonly Punch[];

@@ -81,6 +81,13 @@ describe('notes', () => {
     ]);
   });
 
+  test('say nothing of the finish when a fix on it ended the race, though it looks a stray', () => {
+    const lost = [fixAt(148, 500, 0, 45), fixAt(149, 0, 0)];
+    const { finishMs, notes } = judge([...squareRun().slice(0, 148), ...lost]);
+    expect(finishMs).toBe(149_000);
+    expect(notes).toEqual([{ kind: 'fastLeg' }]);
+  });
+
   test('flag mocked locations and legs at over 12 m/s', () => {
     expect(judge(squareRun().map((fix) => ({ ...fix, mocked: true }))).notes).toEqual([
       { kind: 'mocked' },

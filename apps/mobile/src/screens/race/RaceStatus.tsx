@@ -1,4 +1,4 @@
-import { isAccurateEnough, WORST_USABLE_ACCURACY_M } from '@orienteering/core';
+import { isAccurateEnough } from '@orienteering/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,10 +15,7 @@ function signalOf({ lastSignal, setup }: LiveRace, nowMs: number) {
   if (setup.simulated) return 'simulated';
   if (nowMs - (lastSignal?.atMs ?? 0) > LOST_AFTER_MS) return 'lost';
   if (!lastSignal?.accuracyM) return 'searching';
-  const { accuracyM } = lastSignal;
-  const canPunch =
-    accuracyM <= WORST_USABLE_ACCURACY_M && isAccurateEnough(accuracyM, setup.course.punchRadiusM);
-  return canPunch ? 'good' : 'weak';
+  return isAccurateEnough(lastSignal.accuracyM, setup.course.punchRadiusM) ? 'good' : 'weak';
 }
 
 const SIGNAL_TONES = {

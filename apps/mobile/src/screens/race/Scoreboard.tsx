@@ -1,4 +1,4 @@
-import { controlPoints, latePenalty, requiredPunchCount } from '@orienteering/core';
+import { requiredPunchCount, rogainingPoints } from '@orienteering/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,10 +22,9 @@ export function Scoreboard({ race }: { race: LiveRace }): ReactElement {
   const { top } = useSafeAreaInsets();
   // Read often, so that the seconds turn over evenly. Only a new second renders.
   const elapsedS = useTicking(readElapsedS, 200);
-  const penalty = latePenalty(course, elapsedS);
   const [name, score] =
     course.type === 'rogaining'
-      ? [t('summary.points'), String(Math.max(0, controlPoints(course, punches) - penalty))]
+      ? [t('summary.points'), String(rogainingPoints(course, punches, elapsedS))]
       : [t('summary.controls'), `${punches.length}/${requiredPunchCount(course)}`];
 
   return (
