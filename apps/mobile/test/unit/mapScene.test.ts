@@ -116,7 +116,7 @@ describe('the overprint', () => {
 });
 
 describe('a growing track', () => {
-  it('is three joined lines at most, of which a new point changes only a short one', () => {
+  it('is joined lines of bounded length, of which a new point changes only a short one', () => {
     const points = Array.from({ length: 86_000 }, (_, second) => at(second / 10, 0));
     const paths = () =>
       all(drawTrack({ id: 'me', color: 'red', points }), 'line').map(({ path }) => path);
@@ -124,8 +124,9 @@ describe('a growing track', () => {
     points.push(at(0, 5));
     const after = paths();
 
-    expect(after.map((path, index) => path === before[index])).toEqual([true, true, false]);
-    expect(after[2]!.length).toBeLessThanOrEqual(64);
+    expect(after.filter((path, index) => path !== before[index])).toEqual([after.at(-1)]);
+    expect(after.at(-1)!.length).toBeLessThanOrEqual(64);
+    expect(Math.max(...after.map(({ length }) => length))).toBe(1025);
     expect(after.reduce((count, path) => count + path.length - 1, 1)).toBe(points.length);
   });
 });

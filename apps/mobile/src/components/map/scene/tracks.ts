@@ -2,8 +2,10 @@ import type { LatLng } from '@orienteering/core';
 import type { DrawnTrack } from '../types';
 import type { Shape } from './shapes';
 
-/** A track is cut at the last multiple of each, so its long stretches seldom change. */
-const CUTS = [4096, 64, 1];
+/** A line is painted whole wherever any of it shows, so none may grow with the track. */
+const LONGEST_LINE = 1024;
+/** What is left is cut at the last multiple of each, so that a new point changes a short line. */
+const CUTS = [LONGEST_LINE, 64, 1];
 
 /** By first point and cut, so that a stretch which has grown replaces its shorter self. */
 const knownStretches = new Map(CUTS.map((cut) => [cut, new WeakMap<LatLng, readonly LatLng[]>()]));
@@ -23,15 +25,18 @@ function stretchOf(
   return stretch;
 }
 
-/** At most three lines, however long the track is. */
 export function drawTrack({ id, color, points, faint }: DrawnTrack): Shape[] {
   const look = { color, widthPx: faint ? 2 : 3, opacity: faint ? 0.4 : 1, cased: !faint };
+  const lines: Shape[] = [];
   let from = 0;
-  return CUTS.flatMap((cut): Shape[] => {
-    const to = Math.floor((points.length - 1) / cut) * cut;
-    if (to <= from) return [];
-    const path = stretchOf(points, from, to, cut);
-    from = to;
-    return [{ kind: 'line', key: `track ${id} ${cut}`, path, ...look }];
-  });
+  for (const cut of CUTS) {
+    const end = Math.floor((points.length - 1) / cut) * cut;
+    while (from < end) {
+      const to = Math.min(from + LONGEST_LINE, end);
+      const key = `track ${id} ${cut === LONGEST_LINE ? `from ${from}` : cut}`;
+      lines.push({ kind: 'line', key, path: stretchOf(points, from, to, cut), ...look });
+      from = to;
+    }
+  }
+  return lines;
 }
