@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { queryClient } from '../../src/services/queryClient';
+import { connectTo } from './support/connect';
 import { press, publishedSquare } from './support/events';
 import { PASSWORD, renderApp } from './support/renderApp';
 
@@ -58,4 +60,27 @@ test('a magic link signs in by deep link and offers a new password', async () =>
   await press('Continue');
   await press('Not now');
   expect(await screen.findByText('No events yet')).toBeVisible();
+});
+
+test('Enter pressed again while a form is being sent does not send it twice', async () => {
+  const { fake, user } = await renderApp({ signedIn: false });
+  const neverAnswers = jest.fn(() => new Promise<never>(() => {}));
+  connectTo((token) => ({ ...fake.connect(token), signIn: neverAnswers }));
+  await signIn(user.email, PASSWORD);
+  await screen.findByRole('button', { name: 'Sign in', busy: true });
+  await act(async () => fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
+  expect(neverAnswers).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['sign-up', false],
+  ['upgrade', true],
+  ['profile', true],
+])('%s links to the legal pages that the build names', async (path, signedIn) => {
+  process.env.EXPO_PUBLIC_PRIVACY_URL = 'https://club.example/privacy';
+  await renderApp({ path, signedIn });
+  fireEvent.press(await screen.findByRole('link', { name: 'Privacy policy' }));
+  delete process.env.EXPO_PUBLIC_PRIVACY_URL;
+  expect(Linking.openURL).toHaveBeenLastCalledWith('https://club.example/privacy');
+  expect(screen.queryByRole('link', { name: 'Terms of use' })).toBeNull();
 });

@@ -6,6 +6,7 @@ import { StravaSetting } from '../../components/StravaSetting';
 import { useAccount } from '../../hooks/useAccount';
 import { radius, space, themedStyles, useHasLargeText } from '../../theme';
 import { LeavingCard } from './LeavingCard';
+import { LegalLinks } from './LegalLinks';
 import { PlanState } from './PlanState';
 import { RenameForm } from './RenameForm';
 
@@ -48,6 +49,7 @@ export function AccountTab(): ReactElement {
         <PlanState />
         <StravaSetting />
         <LeavingCard />
+        <LegalLinks />
         <View style={styles.credits}>
           <AppText variant="caption" ink="muted" centred>
             {t('profile.credits.places')}

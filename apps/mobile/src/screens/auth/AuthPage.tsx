@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, Button, Card, Page, PageScroll } from '../../components/kit';
+import { AppText, Button, Card, Page, PageScroll, Row } from '../../components/kit';
 import { radius, space } from '../../theme';
 
 interface AuthPageProps {
@@ -19,20 +19,22 @@ export function AuthPage({ title, otherWay, children }: AuthPageProps): ReactEle
       <PageScroll>
         <View style={[styles.column, { paddingTop: useSafeAreaInsets().top }]}>
           <View style={styles.brand}>
-            <Image
-              source={require('../../../assets/icon.png')}
-              alt=""
-              aria-hidden
-              style={styles.logo}
-            />
-            <AppText variant="figure" centred>
-              {t('common.appName')}
-            </AppText>
+            <Row wrap gap="md" style={styles.name}>
+              <Image
+                source={require('../../../assets/icon.png')}
+                alt=""
+                aria-hidden
+                style={styles.logo}
+              />
+              <AppText variant="figure" centred>
+                {t('common.appName')}
+              </AppText>
+            </Row>
             <AppText ink="muted" centred>
               {t('auth.tagline')}
             </AppText>
           </View>
-          <Card style={styles.card}>
+          <Card>
             <AppText variant="title" role="heading">
               {title}
             </AppText>
@@ -40,7 +42,11 @@ export function AuthPage({ title, otherWay, children }: AuthPageProps): ReactEle
           </Card>
           {otherWay && (
             <View style={styles.below}>
-              <AppText ink="muted">{otherWay.question}</AppText>
+              {!!otherWay.question && (
+                <AppText ink="muted" centred>
+                  {otherWay.question}
+                </AppText>
+              )}
               <Button look="plain" label={otherWay.label} onPress={otherWay.onPress} />
             </View>
           )}
@@ -57,10 +63,10 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     alignSelf: 'center',
     justifyContent: 'center',
-    gap: space.md,
+    gap: space.sm,
   },
-  brand: { alignItems: 'center', gap: space.xs, marginBottom: space.sm },
-  logo: { width: 64, height: 64, marginBottom: space.xs, borderRadius: radius.lg },
-  card: { padding: space.xl },
+  brand: { gap: space.xs },
+  name: { justifyContent: 'center' },
+  logo: { width: 40, height: 40, borderRadius: radius.sm },
   below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,13 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { routes } from '@orienteering/core';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, FormError, FormTextField, Notice, Sheet } from '../../components/kit';
 import { useServerInfo } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useApi';
+import { useActionForm } from '../../hooks/useActionForm';
 import { api } from '../../services/api';
-import { showOnForm } from '../../utils/formErrors';
 import { EMAIL_INPUT } from './inputHints';
 
 export type LinkPurpose = 'signIn' | 'forgot';
@@ -21,26 +18,23 @@ interface LinkRequestProps {
 export function LinkRequest({ purpose, email, onClose }: LinkRequestProps): ReactElement {
   const { t } = useTranslation();
   const info = useServerInfo();
-  const form = useForm({
-    resolver: zodResolver(routes.sendMagicLink.body),
-    defaultValues: { email },
-  });
-  const send = useAction(api.sendMagicLink, { onError: (error) => showOnForm(form, error) });
-  const submit = form.handleSubmit((body) => send.mutate({ body }));
+  const { form, action, submit } = useActionForm(routes.sendMagicLink.body, { email }, (body) =>
+    api.sendMagicLink({ body }),
+  );
   const delivery = info?.demo ? 'printed' : 'sent';
 
   return (
     <Sheet title={t(`auth.link.${purpose}.title`)} onClose={onClose}>
       {info?.magicLinks === false ? (
         <Notice tone="warning" message={t('auth.link.notConfigured')} />
-      ) : send.isSuccess ? (
+      ) : action.isSuccess ? (
         <>
           <Notice
             tone="brand"
             title={t(`auth.link.${delivery}.title`)}
-            message={t(`auth.link.${delivery}.message`, { email: send.variables.body.email })}
+            message={t(`auth.link.${delivery}.message`, { email: action.variables.email })}
           />
-          <Button look="secondary" label={t('auth.link.sendAgain')} onPress={send.reset} />
+          <Button look="secondary" label={t('auth.link.sendAgain')} onPress={action.reset} />
         </>
       ) : (
         <>
@@ -50,11 +44,11 @@ export function LinkRequest({ purpose, email, onClose }: LinkRequestProps): Reac
             name="email"
             label={t('auth.email')}
             enterKeyHint="send"
-            onSubmitEditing={() => submit()}
+            onSubmitEditing={submit}
             {...EMAIL_INPUT}
           />
           <FormError control={form.control} />
-          <Button label={t('auth.link.send')} busy={send.isPending} onPress={submit} />
+          <Button label={t('auth.link.send')} busy={action.isPending} onPress={submit} />
         </>
       )}
     </Sheet>

@@ -1,29 +1,23 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { routes, type InputOf } from '@orienteering/core';
+import { routes } from '@orienteering/core';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, FormError, FormTextField } from '../../components/kit';
-import { useAction } from '../../hooks/useApi';
+import { useActionForm } from '../../hooks/useActionForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { api } from '../../services/api';
 import { session } from '../../services/session';
-import { showOnForm } from '../../utils/formErrors';
+import { LegalLinks } from '../account/LegalLinks';
 import { AuthPage } from './AuthPage';
 import { EMAIL_INPUT, LEADS_TO_NEXT, NAME_INPUT, NEW_PASSWORD_INPUT } from './inputHints';
 import { InvitationNotice } from './InvitationNotice';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({
-    resolver: zodResolver(routes.signUp.body),
-    defaultValues: { displayName: '', email: '', password: '' },
-  });
-  const signUp = useAction(
-    (body: InputOf<'signUp'>['body']) => api.signUp({ body }).then(session.begin),
-    { onError: (error) => showOnForm(form, error) },
+  const { form, action, submit } = useActionForm(
+    routes.signUp.body,
+    { displayName: '', email: '', password: '' },
+    (body) => api.signUp({ body }).then(session.begin),
   );
-  const submit = form.handleSubmit((body) => signUp.mutate(body));
 
   return (
     <AuthPage
@@ -57,11 +51,12 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         name="password"
         label={t('auth.password')}
         hint={t('auth.passwordHint')}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={submit}
         {...NEW_PASSWORD_INPUT}
       />
       <FormError control={form.control} />
-      <Button label={t('auth.signUp.title')} busy={signUp.isPending} onPress={submit} />
+      <Button label={t('auth.signUp.title')} busy={action.isPending} onPress={submit} />
+      <LegalLinks />
     </AuthPage>
   );
 }

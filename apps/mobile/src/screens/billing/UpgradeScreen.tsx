@@ -17,6 +17,7 @@ import { useApiQuery } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/routes';
 import { billingFor } from '../../services/billing';
 import { formatDay } from '../../utils/format';
+import { LegalLinks } from '../account/LegalLinks';
 import { Benefits } from './Benefits';
 import { OfferCard } from './OfferCard';
 import { useCheckout } from './useCheckout';
@@ -93,6 +94,7 @@ export function UpgradeScreen({ route }: ScreenProps<'Upgrade'>): ReactElement {
             {t(`billing.terms.${billing.store}`)}
           </AppText>
         )}
+        <LegalLinks />
       </PageScroll>
     </Page>
   );
