@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { PALETTES, toneColors } from '../../src/theme/palette';
+import { PALETTES, tintOf } from '../../src/theme/palette';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5].map((start) => {
@@ -25,7 +25,7 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_, colors) => {
   });
 
   it.each(tones)('keeps text readable on the %s tint and fill', (tone) => {
-    const { ink, tint } = toneColors(colors, tone);
+    const [ink, tint] = [colors[tone], tintOf(colors, tone)];
     for (const text of [ink, colors.text, colors.muted]) {
       expect(contrast(text, tint)).toBeGreaterThanOrEqual(4.5);
     }

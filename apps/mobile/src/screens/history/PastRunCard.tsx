@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, Card, Row } from '../../components/kit';
 import { RunBadge } from '../../components/RunBadge';
-import { space } from '../../theme';
+import { space, useHasLargeText } from '../../theme';
 import { formatElapsed, formatMoment } from '../../utils/format';
 import type { PastRun } from './mergeRuns';
 import { SyncBadge } from './SyncBadge';
@@ -12,10 +12,11 @@ import { SyncBadge } from './SyncBadge';
 export function PastRunCard({ run }: { run: PastRun }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isStacked = useHasLargeText();
   return (
     <Card onPress={() => navigation.navigate('FinishSummary', { runId: run.id })}>
-      <Row gap="md" style={styles.top}>
-        <View style={styles.names}>
+      <Row gap="md" wrap={isStacked} style={styles.top}>
+        <View style={[styles.names, isStacked && styles.wholeLine]}>
           <AppText variant="heading" numberOfLines={2}>
             {run.title}
           </AppText>
@@ -23,7 +24,7 @@ export function PastRunCard({ run }: { run: PastRun }): ReactElement {
             {formatMoment(run.startedAt)} · {t(`common.courseType.${run.courseType}`)}
           </AppText>
         </View>
-        <View style={styles.figures}>
+        <View style={!isStacked && styles.figures}>
           {run.elapsedS !== null && (
             <AppText variant="title" tabular>
               {formatElapsed(run.elapsedS)}
@@ -50,5 +51,6 @@ export function PastRunCard({ run }: { run: PastRun }): ReactElement {
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   names: { flex: 1, gap: space.xs },
+  wholeLine: { minWidth: '100%' },
   figures: { alignItems: 'flex-end' },
 });

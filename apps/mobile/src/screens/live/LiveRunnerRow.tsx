@@ -33,7 +33,8 @@ export function LiveRunnerRow({ runner, selected, onPress }: LiveRunnerRowProps)
         title={name ?? t('live.unnamed')}
         detail={status === 'running' ? whereabouts : describeResult(runner)}
         icon={position ? (selected ? 'locate' : 'locate-outline') : absentIcon}
-        trailing={staleBadge}
+        badge={staleBadge}
+        trailing={null}
         onPress={position ? onPress : undefined}
       />
     </View>
