@@ -27,7 +27,7 @@ interface ButtonProps extends TouchableProps {
   look?: ButtonLook;
   icon?: IconName;
   busy?: boolean;
-  /** Its share of a row. */
+  /** Its share of a row. Under large text the shares are equal, and lose their icons. */
   grow?: number;
 }
 
@@ -44,14 +44,14 @@ export function Button({
   const styles = useStyles();
   const colors = useColors();
   const ink = INKS[look];
-  const share = grow === undefined ? undefined : ({ flex: grow, alignSelf: 'stretch' } as const);
-  const isCramped = useHasLargeText() && !!share;
+  const isCramped = useHasLargeText() && grow !== undefined;
+  const share = { flex: isCramped ? 1 : grow, alignSelf: 'stretch' } as const;
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, styles[look], share, style]}
+      style={[styles.button, styles[look], grow !== undefined && share, style]}
       {...props}
     >
       {busy ? (

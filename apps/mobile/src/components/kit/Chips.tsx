@@ -30,7 +30,7 @@ export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Val
             style={[styles.chip, chosen && styles.chosen]}
           >
             {option.icon && <Icon name={option.icon} size={14} ink={ink} />}
-            <AppText variant="label" ink={ink}>
+            <AppText variant="label" ink={ink} numberOfLines={1} style={styles.label}>
               {option.label}
             </AppText>
           </Touchable>
@@ -42,6 +42,7 @@ export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Val
 
 const useStyles = themedStyles((colors) => ({
   chip: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -52,5 +53,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.raised,
   },
+  label: { flexShrink: 1 },
   chosen: { backgroundColor: colors.brand },
 }));

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
   },
-  brand: { gap: space.xs },
+  brand: { gap: space.xs, marginBottom: space.xs },
   name: { justifyContent: 'center' },
   logo: { width: 40, height: 40, borderRadius: radius.sm },
   below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },

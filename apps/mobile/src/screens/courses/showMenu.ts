@@ -26,7 +26,8 @@ export async function showMenu(
 ): Promise<void> {
   const options = (Object.keys(entries) as (keyof MenuEntries)[]).flatMap((name) => {
     const value = entries[name];
-    return value ? { value, label: i18n.t(`courses.menu.${name}`), icon: ICONS[name] } : [];
+    const look = name === 'delete' ? ('danger' as const) : undefined;
+    return value ? { value, look, label: i18n.t(`courses.menu.${name}`), icon: ICONS[name] } : [];
   });
   (await ask({ title, message, options }))?.();
 }

@@ -75,7 +75,7 @@ export function EditorMap(props: EditorMapProps): ReactElement {
         buttons={
           <>
             {start && <FitButton onPress={() => handle.current?.fit()} />}
-            {!compact && (
+            {placing && !compact && (
               <IconButton
                 floating
                 icon="locate"
