@@ -24,6 +24,9 @@ const DEPTHS = {
   moving: 450,
 } as const;
 
+/** Gliding over a runner's few pixels a second would double the cost of each fix. */
+const LONGEST_JUMP_PX = 8;
+
 const FILL = { position: 'absolute', inset: 0, zIndex: 0, background: 'none' } as const;
 
 export function MapSurface({ ref, ...props }: SurfaceProps): ReactElement {
@@ -71,7 +74,13 @@ export function MapSurface({ ref, ...props }: SurfaceProps): ReactElement {
   useImperativeHandle(ref, () => ({
     moveTo: ({ centre, zoom }, animate) =>
       void current.current?.setView(toLeaflet(centre), zoom, { animate: animate && undefined }),
-    panTo: (centre) => void current.current?.panTo(toLeaflet(centre)),
+    panTo(centre) {
+      const opened = current.current;
+      if (!opened) return;
+      const target = toLeaflet(centre);
+      const stepPx = opened.project(target).distanceTo(opened.project(opened.getCenter()));
+      opened.panTo(target, { animate: stepPx > LONGEST_JUMP_PX && undefined });
+    },
   }));
 
   useShapeGestures(map, props);
