@@ -40,6 +40,14 @@ test('a restart years later adds nothing, keeps the code and opens the event aga
   expect(windowState(after.event, server.clock.now)).toBe('open');
 });
 
+test('the demo refuses a database that was not its own, and adds nothing to it', async () => {
+  const server = await startServer({ demo: true });
+  await server.addUser();
+
+  await expect(seedDemo(server.app, server)).rejects.toThrow('This database has real accounts');
+  expect(await server.db.selectFrom('users').select('id').execute()).toHaveLength(1);
+});
+
 test('nobody can sign in as a demo account', async () => {
   const server = await startServer({ demo: true });
   await seedDemo(server.app, server);
