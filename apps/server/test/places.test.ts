@@ -56,6 +56,12 @@ describe('place search', () => {
     expect(found('Perth, NJ')[0]).toBe('Perth Amboy, NJ, United States');
   });
 
+  test('takes the last words as the country when the comma is left out', () => {
+    expect(found('Perth United Kingdom')[0]).toBe('Perth, United Kingdom');
+    expect(found('Perth Australia')[0]).toBe('Perth, Australia');
+    expect(found('Perth Am')).toEqual(['Perth Amboy, NJ, United States']);
+  });
+
   test.each(['0', 'zzz', '龘龘', '?!', ', Norway'])('finds nothing for %s', (query) => {
     expect(found(query)).toEqual([]);
   });

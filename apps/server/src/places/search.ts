@@ -53,18 +53,27 @@ export function searchIn(index: Buffer): PlaceSearch {
     return { place, regions: [code, state, countryName, shortCountryNames.of(code)!] };
   };
 
-  return (query) => {
-    // “Perth, Australia” puts that country's Perth first.
-    const [name, region] = query.split(',').map(fold);
+  const findInRegion = (name: string, region = ''): Place[] => {
     if (!name) return [];
     const candidates = rank(keys, name)
       .slice(0, region ? MOST_CANDIDATES : MOST_RESULTS)
       .map(readPlace);
     const inRegion = candidates.filter(({ regions }) =>
-      regions.some((text) => fold(text).startsWith(region ?? '')),
+      regions.some((text) => fold(text).startsWith(region)),
     );
     return [...new Set([...inRegion, ...candidates])]
       .slice(0, MOST_RESULTS)
       .map(({ place }) => place);
+  };
+
+  // “Perth, Australia” puts that country's Perth first, and people leave the comma out.
+  return (query) => {
+    const [name = '', region] = query.split(',').map(fold);
+    let found = findInRegion(name, region);
+    const words = name.split(' ');
+    for (let cut = words.length - 1; cut > 0 && found.length === 0; cut--) {
+      found = findInRegion(words.slice(0, cut).join(' '), words.slice(cut).join(' '));
+    }
+    return found;
   };
 }
