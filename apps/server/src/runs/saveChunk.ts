@@ -1,7 +1,7 @@
-import { packFixes, toStoredChunk, type Fix } from '@orienteering/core';
+import { packFixes, type Fix } from '@orienteering/core';
 import type { Db } from '../db/tables.ts';
 
-/** One packed row. A chunk that is already there stays as it is. */
+/** One packed row, which rounds to the stored precision. A chunk that is already there stays as it is. */
 export async function saveChunk(
   tx: Db,
   participantKey: number,
@@ -13,7 +13,7 @@ export async function saveChunk(
     .values({
       participant_key: participantKey,
       chunk_index: index,
-      fixes: packFixes(toStoredChunk(points)),
+      fixes: packFixes(points),
     })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
