@@ -73,6 +73,8 @@ const KEYBOARD_CLEARANCE = 120;
 export function PageScroll({ children }: { children: ReactNode }): ReactElement {
   return (
     <KeyboardAwareScrollView
+      // So that a keyboard can scroll a page with no control on it.
+      tabIndex={0}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useColumnStyle()}

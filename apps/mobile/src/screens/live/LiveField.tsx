@@ -84,6 +84,7 @@ export function LiveField({ event }: { event: RaceEvent }): ReactElement {
         )}
       </View>
       <FlatList
+        tabIndex={0}
         data={matching(runners, search, ({ name }) => name ?? '')}
         keyExtractor={({ id }) => id}
         windowSize={3}

@@ -31,7 +31,7 @@ interface Exchange {
 export const REQUEST_TIMEOUT_MS = 20_000;
 const MAP_UPLOAD_TIMEOUT_MS = 10 * 60_000;
 
-export function fillPath(pattern: string, params: Values = {}, query?: Values): string {
+function fillPath(pattern: string, params: Values = {}, query?: Values): string {
   const path = pattern.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name]!));
   return query ? `${path}?${new URLSearchParams(query as Record<string, string>)}` : path;
 }
