@@ -124,7 +124,9 @@ test('signing out warns of a run raced offline, and the next sign-in sends it', 
   const event = await publishCourse(await newAccount());
   const runId = await register(runner, event);
   const statusOnServer = async () => (await runner.api.getRun({ params: { id: runId } })).status;
-  const page = await openApp({ as: runner, path: `/event/${event.id}/start` });
+  // The phone gets a token of its own, since signing out revokes it.
+  const phone = await runner.api.signIn({ body: { email: runner.user.email, password: PASSWORD } });
+  const page = await openApp({ as: { ...runner, ...phone }, path: `/event/${event.id}/start` });
   await expect(button(page, 'Start')).toBeEnabled();
   await page.context().setOffline(true);
   await startRace(page);
