@@ -103,7 +103,7 @@ contract('a course is locked for as long as anyone is registered', async (backen
 });
 
 contract(
-  'a copy has new secrets, and at the free limit replaces its original',
+  'a copy is made once, has new secrets, and at the free limit replaces its original',
   async ({ addUser }) => {
     const { api } = await addUser();
     const params = await api.createCourse({ body: { ...body, name: `${'x'.repeat(52)}🌲🌲` } });
@@ -111,7 +111,9 @@ contract(
       needs('moreCourses'),
     );
 
-    const copy = await api.duplicateCourse({ params, body: { archiveOriginal: true } });
+    const request = { params, body: { copyId: randomUUID(), archiveOriginal: true } };
+    const copy = await api.duplicateCourse(request);
+    expect(await api.duplicateCourse(request)).toEqual(copy);
     expect(copy).toMatchObject({
       name: `${'x'.repeat(52)} (copy)`,
       status: 'draft',

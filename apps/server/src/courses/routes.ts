@@ -73,7 +73,7 @@ export const serveCourses: Area = (app, context) => {
   mount(app, routes.duplicateCourse, (call) =>
     changeCourse(call, async (turn, course) => {
       if (call.body.archiveOriginal) await archiveCourse(turn, course);
-      return addCourse(turn, draftCopyOf(course));
+      return addCourse(turn, draftCopyOf(course, call.body.copyId));
     }),
   );
 

@@ -67,9 +67,9 @@ export const courseRoutes = {
   duplicateCourse: {
     method: 'POST',
     path: '/courses/:id/duplicate',
-    summary: 'Copy a course as a draft with new QR secrets',
+    summary: 'Copy a course as a draft with new QR secrets. One `copyId` makes one copy',
     params: idParams,
-    body: z.object({ archiveOriginal: z.boolean().default(false) }),
+    body: z.object({ copyId: z.uuid().optional(), archiveOriginal: z.boolean().default(false) }),
     reply: courseSchema,
   },
   archiveCourse: {

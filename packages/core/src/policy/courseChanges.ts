@@ -46,11 +46,11 @@ export function restoredCourse(course: Course, eventCount: number, now: number):
 const COPY_SUFFIX = ' (copy)';
 
 /** With no ids, so that saving it makes new controls and new secrets. */
-export function draftCopyOf(course: Course): CourseDraft & { id?: string } {
+export function draftCopyOf(course: Course, id?: string): CourseDraft & { id?: string } {
   const stem = course.name.slice(0, COURSE_NAME_MAX_LENGTH - COPY_SUFFIX.length);
   return {
     ...course,
-    id: undefined,
+    id,
     name: stem.replace(/\p{Cs}$/u, '') + COPY_SUFFIX,
     controls: course.controls.map(({ code, lat, lon, points }) => ({ code, lat, lon, points })),
   };

@@ -7,6 +7,7 @@ import { useAction } from '../../hooks/useApi';
 import { openUpgrade } from '../../navigation/navigationRef';
 import { api } from '../../services/api';
 import { documentsOf } from '../../services/documents';
+import { duplicateCourse } from '../../services/editing/duplicateCourse';
 import { keepUnsavedWork } from '../../services/editing/unsavedWork';
 import { shareFile } from '../../services/sharing';
 import { isActive, useIsAtCourseLimit } from './useCreateCourse';
@@ -33,7 +34,7 @@ export function useCourseActions(): CourseActions {
   const documents = documentsOf(useAccount().id);
   const isAtLimit = useIsAtCourseLimit();
   const toasting = (message: string) => ({ onSuccess: () => showToast(message) });
-  const duplicate = useAction(api.duplicateCourse, toasting(t('courses.done.duplicated')));
+  const duplicate = useAction(duplicateCourse, toasting(t('courses.done.duplicated')));
   const archive = useAction(api.archiveCourse, toasting(t('courses.done.archived')));
   const restore = useAction(api.restoreCourse, toasting(t('courses.done.restored')));
   const share = useAction(shareFile);
@@ -61,8 +62,7 @@ export function useCourseActions(): CourseActions {
         if (answer === 'upgrade') openUpgrade('moreCourses');
         if (answer !== 'archive') return null;
       }
-      const request = { params: { id: course.id }, body: { archiveOriginal } };
-      return duplicate.mutateAsync(request).catch(() => null);
+      return duplicate.mutateAsync({ id: course.id, archiveOriginal }).catch(() => null);
     },
     async archive({ id, name, status }) {
       const agreed =
