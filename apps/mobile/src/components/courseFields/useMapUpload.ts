@@ -1,6 +1,7 @@
 import { LIMITS } from '@orienteering/core';
 import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useApi';
 import { api } from '../../services/api';
 import { pickFile, type PickedFile } from '../../services/pickFile';
@@ -17,6 +18,7 @@ interface MapUpload {
 }
 
 export function useMapUpload(onUploaded: (mapId: string) => void): MapUpload {
+  const { t } = useTranslation();
   // An upload outlives the sheet that began it, and its failure then needs somewhere else to show.
   const isShown = useRef(true);
   useEffect(() => {
@@ -25,7 +27,10 @@ export function useMapUpload(onUploaded: (mapId: string) => void): MapUpload {
   }, []);
   const send = useAction(async (file: PickedFile) => onUploaded((await api.uploadMap(file)).id), {
     ...MAP_UPLOADS,
-    onError: (error) => isShown.current || showToast(describeError(error), 'danger'),
+    onError(error, { name }) {
+      if (isShown.current) return;
+      showToast(t('editor.map.notSent', { name, reason: describeError(error) }), 'danger');
+    },
   });
   const pick = useAction(() => pickFile(LIMITS.mapFileBytes), {
     onSuccess: (file) => file && send.mutate(file),
