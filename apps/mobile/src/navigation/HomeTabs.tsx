@@ -12,6 +12,7 @@ import { EventsTab } from '../screens/events/EventsTab';
 import { HistoryTab } from '../screens/history/HistoryTab';
 import { textStyles, themedStyles, useColors, useScheme } from '../theme';
 import type { TabParams } from './routes';
+import { SCREEN_LISTENERS } from './screenListeners';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -35,6 +36,7 @@ export function HomeTabs(): ReactElement {
   useFreshAccount();
   return (
     <Tabs.Navigator
+      screenListeners={SCREEN_LISTENERS}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`common.tabs.${name}`),

@@ -31,6 +31,7 @@ import { HomeTabs } from './HomeTabs';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import type { StackParams } from './routes';
+import { SCREEN_LISTENERS } from './screenListeners';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -55,7 +56,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       }}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenListeners={SCREEN_LISTENERS}>
         {signedIn ? (
           <Stack.Group navigationKey={user.id}>
             <Stack.Screen name="Home" component={HomeTabs} />

@@ -19,9 +19,13 @@ type OpenQuestion = Question<unknown> & { answer(value: unknown): void };
 
 const openQuestion = createStore<OpenQuestion | null>(null);
 
+export function dismissQuestion(): void {
+  openQuestion.get()?.answer(null);
+}
+
 /** A question or a menu. Resolves to the chosen value, or to null when it is dismissed. */
 export function ask<const Answer>(question: Question<Answer>): Promise<Answer | null> {
-  openQuestion.get()?.answer(null);
+  dismissQuestion();
   return new Promise((resolve) => {
     openQuestion.set({
       ...question,
