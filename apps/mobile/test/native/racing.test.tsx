@@ -201,6 +201,9 @@ describe('Race', () => {
 
     await runTo(ORIGIN);
     await screen.findByText('You are at the finish');
+    // Only the button gives up the time of arrival.
+    await pressBack();
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
     expect(screen.getByText(/^Your time will be 2:0\d,/)).toBeOnTheScreen();
     await press('Keep going');
     await waitFor(() => expect(screen.queryByText('You are at the finish')).toBeNull());

@@ -4,13 +4,13 @@ import { useBackButton } from '../../hooks/useBackButton';
 
 export interface OverlayProps {
   label: string;
-  onClose: () => void;
+  onClose?: () => void;
   children: ReactNode;
 }
 
 /** Not a `Modal`: on iOS, one that is still closing blocks the next, and share sheets and pickers. */
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
-  useBackButton(onClose);
+  useBackButton(() => onClose?.());
   return (
     <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       {children}

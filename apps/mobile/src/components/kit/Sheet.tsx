@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, themedStyles, useIsDesk } from '../../theme';
+import { radius, space, themedStyles, TOUCH_TARGET, useIsDesk } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -11,7 +11,8 @@ import { Row } from './Row';
 
 interface SheetProps {
   title: string;
-  onClose: () => void;
+  /** Without it, only the sheet's own buttons lead on. */
+  onClose?: () => void;
   children: ReactNode;
 }
 
@@ -37,7 +38,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             <AppText variant="title" role="heading" style={styles.title}>
               {title}
             </AppText>
-            <IconButton icon="close" label={t('common.close')} ink="muted" onPress={onClose} />
+            {onClose && (
+              <IconButton icon="close" label={t('common.close')} ink="muted" onPress={onClose} />
+            )}
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
@@ -61,7 +64,12 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   deskSheet: { borderRadius: radius.sheet, marginBottom: space.huge },
-  header: { paddingLeft: space.xl, paddingRight: space.sm, paddingTop: space.md },
+  header: {
+    minHeight: space.md + TOUCH_TARGET,
+    paddingLeft: space.xl,
+    paddingRight: space.sm,
+    paddingTop: space.md,
+  },
   title: { flex: 1 },
   content: { gap: space.md, padding: space.xl, paddingTop: space.sm },
 }));

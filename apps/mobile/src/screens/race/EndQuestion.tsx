@@ -10,17 +10,19 @@ interface EndQuestionProps {
   /** `arrived`: the runner has reached the finish with controls still to get. */
   about: 'finish' | 'arrived' | 'quit';
   race: LiveRace;
-  onClose: () => void;
+  onKeepGoing: () => void;
 }
 
 /** Keep going comes last, under the thumb, so that a second stray tap ends nothing. */
-export function EndQuestion({ about, race, onClose }: EndQuestionProps): ReactElement {
+export function EndQuestion({ about, race, onKeepGoing }: EndQuestionProps): ReactElement {
   const { course } = race.setup;
   const { punches, arrivalMs } = race.state;
   const { t } = useTranslation();
   const isQuit = about === 'quit';
   const isMispunch = course.type !== 'rogaining' && !isComplete(course, punches);
   const outlook = t(isMispunch ? 'race.mispunchWarning' : 'race.clockStops');
+  // Going on from the finish gives up the time of arrival, which a stray touch must not do.
+  const onClose = about === 'arrived' ? undefined : onKeepGoing;
   return (
     <Sheet title={t(`race.question.${about}`)} onClose={onClose}>
       <AppText variant="heading">
@@ -34,7 +36,7 @@ export function EndQuestion({ about, race, onClose }: EndQuestionProps): ReactEl
         look={isQuit || isMispunch ? 'danger' : 'primary'}
         onPress={isQuit ? recorder.quit : recorder.finish}
       />
-      <Button label={t('race.keepGoing')} look="secondary" onPress={onClose} />
+      <Button label={t('race.keepGoing')} look="secondary" onPress={onKeepGoing} />
     </Sheet>
   );
 }

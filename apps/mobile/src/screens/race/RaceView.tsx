@@ -79,7 +79,7 @@ export function RaceView({ race }: { race: LiveRace }): ReactElement {
         <EndQuestion
           about={asking ?? 'arrived'}
           race={race}
-          onClose={asking ? () => setAsking(null) : recorder.keepGoing}
+          onKeepGoing={asking ? () => setAsking(null) : recorder.keepGoing}
         />
       )}
     </>
