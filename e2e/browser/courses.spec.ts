@@ -1,5 +1,6 @@
 import { mapToKmz } from '@orienteering/core/formats';
 import { at, qrTextOf, squareDraft } from '@orienteering/core/testing';
+import type { Route } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import sharp from 'sharp';
@@ -173,6 +174,60 @@ test('courses are searched, duplicated, archived, restored and deleted', async (
     .click();
   await expect(rows).toHaveCount(1);
   expect(await latestCourse(owner.api)).toMatchObject({ name: 'Skärgård', status: 'draft' });
+});
+
+test('a double click, Back and a lost reply each do one thing', async ({ newAccount, openApp }) => {
+  const owner = await newAccount({ plan: 'premium' });
+  await owner.api.createCourse({ body: squareDraft() });
+  const page = await openApp({ as: owner, path: '/my-courses' });
+  const rows = button(page, /^Actions for/);
+  async function duplicate(): Promise<void> {
+    await button(page, 'Actions for Square').dblclick();
+    await button(page, 'Duplicate').click();
+  }
+
+  await page.route('**/duplicate', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await duplicate();
+  await expect(page.getByRole('alert')).toContainText('Cannot reach the server');
+  await duplicate();
+  await expect(rows).toHaveCount(2);
+  await duplicate();
+  await expect(rows).toHaveCount(3);
+
+  // The form's Publish appears just where the editor's was.
+  await button(page, /^Square Standard/).click();
+  await button(page, 'Publish').click();
+  await expect(page.getByLabel('Event name')).toBeVisible();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await page.goBack();
+
+  await button(page, 'More actions').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(rows).toHaveCount(3);
+  expect((await owner.api.listEvents()).events).toEqual([]);
+});
+
+test('a map that fails to upload after its sheet is closed is named', async ({ newPerson }) => {
+  const { page } = await newPerson({ path: '/course' });
+  const upload = new Promise<Route>((hold) => {
+    void page.route(
+      (url) => url.pathname.endsWith('/maps'),
+      (route) => (route.request().method() === 'POST' ? hold(route) : route.continue()),
+    );
+  });
+  await button(page, /your map$/)
+    .first()
+    .click();
+  await pickFile(page, 'Upload a KMZ map', 'club.kmz', await redKmz());
+  const held = await upload;
+  await button(page, 'Close').click();
+  await held.abort();
+  await expect(page.getByRole('alert')).toContainText('club.kmz was not uploaded. Cannot reach');
 });
 
 test('a QR code downloads as a picture, and the sheet prints them all', async ({

@@ -5,6 +5,7 @@ import { watchPurchases } from './billing';
 import { queryClient } from './queryClient';
 import { localRuns, outbox, recorder } from './race';
 import { session } from './session';
+import { ignoreStrayClicks } from './strayClicks';
 
 // By default NetInfo probes a Google address. Our own requests tell us whether there is internet.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -60,6 +61,7 @@ export function launch(): () => void {
     watchAccount(),
     watchDeliveredRuns(),
     watchPurchases(),
+    ignoreStrayClicks(),
   ];
   void resumeWork();
   return () => stops.forEach((stop) => stop());
