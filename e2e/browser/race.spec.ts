@@ -200,6 +200,9 @@ test('a missed punch goes from a request for review to an adjusted result', asyn
 
   const desk = await openApp({ as: owner, path: `/run/${id}/review` });
   await desk.getByRole('button', { name: 'Grant control 1' }).click();
+  await expect(resultCard(page)).toContainText('Adjusted by the organiser');
+  await expect(page.getByRole('button', { name: /^Control 1 Passed/ })).toHaveCount(0);
+  await page.getByRole('button', { name: 'View results' }).click();
   await desk.getByRole('button', { name: 'Undo control 1' }).click();
   await desk.getByRole('button', { name: 'Mark as reviewed' }).click();
   await expect
@@ -212,7 +215,7 @@ test('a missed punch goes from a request for review to an adjusted result', asyn
   await expect(desk.getByRole('button', { name: /^Undo control/ })).toHaveCount(2);
   await expectAccessible(desk);
 
-  await page.reload();
+  await page.goBack();
   await expect(resultCard(page)).toContainText('Finished');
   await expect(resultCard(page)).toContainText('Adjusted by the organiser');
   await expect(page.getByRole('table', { name: 'Splits' }).getByRole('row')).toContainText([

@@ -1,6 +1,8 @@
 import { cleanTrack, findNearMisses, judgeRun, trackUntil } from '@orienteering/core';
 import type { LatLng, NearMiss, Punch, Run } from '@orienteering/core';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { usableData } from '../../components/kit';
 import { useApiQuery } from '../../hooks/useApi';
 import { useLocalRuns } from '../../hooks/useLocalRuns';
@@ -18,7 +20,11 @@ export interface RunReport extends Pick<Run, Judged | Described>, Partial<Pick<R
 }
 
 const NO_MISSES: NearMiss[] = [];
-const PROVISIONAL_POLL_MS = 5000;
+const POLL_MS = 5000;
+
+/** One grant closes the request for a review, and others may follow it. */
+const mayChange = (run?: Run): boolean =>
+  !!run && (run.provisional || run.reviewRequested || run.adjusted);
 
 function reportOn({ setup, startedAt, evidence }: RecordedRun): RunReport {
   const { course, map, eventId, title: eventName } = setup;
@@ -57,14 +63,19 @@ export function useRunReport(runId: string): RunReading {
   const isOnServer = !!runs && (!local || local.sync === 'synced' || local.sync === 'partial');
   const input = { params: { id: runId } };
   const runQuery = useApiQuery('getRun', input, {
-    enabled: isOnServer,
-    refetchInterval: ({ state }) => (state.data?.provisional ? PROVISIONAL_POLL_MS : false),
+    enabled: useIsFocused() && isOnServer,
+    refetchInterval: ({ state }) => mayChange(state.data) && POLL_MS,
   });
   const run = isOnServer ? usableData(runQuery) : undefined;
   // A reply from before the upload may still be in the cache.
   const hasEnded = !!run && run.status !== 'registered' && run.status !== 'running';
   const track = useServerTrack(runId, hasEnded);
-  const review = useApiQuery('getReview', input, { enabled: hasEnded && !run.provisional }).data;
+  const enabled = hasEnded && !run.provisional;
+  const { data: review, refetch } = useApiQuery('getReview', input, { enabled });
+  // The near misses change with the punches.
+  useEffect(() => {
+    if (enabled) void refetch({ cancelRefetch: false });
+  }, [enabled, run?.punches, refetch]);
 
   if (!run || (local && !hasEnded)) {
     return { report: own, local, isOnServer, source: local ? ownQuery : runQuery };
