@@ -10,6 +10,9 @@ type ToastTone = 'brand' | 'info' | 'warning' | 'danger';
 
 const shownToast = createStore<{ message: string; tone: ToastTone } | null>(null);
 
+/** Below the header and the offline strip. */
+const LANE_TOP = 84;
+
 const readingTimeMs = (message: string): number => 2000 + 45 * message.length;
 
 export function showToast(message: string, tone: ToastTone = 'brand'): void {
@@ -30,8 +33,11 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <View style={[styles.lane, { top: top + 64 }]}>
-      <View role="alert" style={[styles.pill, { backgroundColor: colors[toast.tone] }]}>
+    <View style={[styles.lane, { top: top + LANE_TOP }]}>
+      <View
+        role="alert"
+        style={[styles.pill, { backgroundColor: colors[toast.tone], borderColor: colors.surface }]}
+      >
         <AppText variant="label" ink="onFill" centred>
           {toast.message}
         </AppText>
@@ -53,5 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingVertical: space.md,
     borderRadius: radius.sheet,
+    // Sets it off from a button of its own colour.
+    borderWidth: 2,
   },
 });
