@@ -43,7 +43,10 @@ function controlsAround({ southToNorth, course }: RaceRules, point: EarthPoint):
   const around: PlacedControl[] = [];
   for (let index = low; index < southToNorth.length; index++) {
     const control = southToNorth[index]!;
-    if (control.point.z > point.z + radiusM) break;
+    const { x, y, z } = control.point;
+    if (z > point.z + radiusM) break;
+    // No distance is shorter than its part along one axis, which costs far less to check.
+    if (Math.abs(x - point.x) > radiusM || Math.abs(y - point.y) > radiusM) continue;
     if (metresApart(point, control.point) <= radiusM) around.push(control);
   }
   return around.length > 1 ? around.sort((a, b) => a.seq - b.seq) : around;
