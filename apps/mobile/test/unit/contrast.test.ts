@@ -32,6 +32,10 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_, colors) => {
     expect(contrast(colors.onFill, ink)).toBeGreaterThanOrEqual(4.5);
   });
 
+  it("keeps a toast readable on the text's own colour", () => {
+    expect(contrast(colors.onFill, colors.text)).toBeGreaterThanOrEqual(4.5);
+  });
+
   it('outlines fields at 3:1', () => {
     expect(contrast(colors.fieldLine, colors.surface)).toBeGreaterThanOrEqual(3);
   });

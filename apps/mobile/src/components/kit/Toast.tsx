@@ -32,12 +32,11 @@ export function ToastHost(): ReactElement | null {
   }, [toast]);
 
   if (!toast) return null;
+  // In the brand's colour, it would pass for one of the buttons under it.
+  const backgroundColor = toast.tone === 'brand' ? colors.text : colors[toast.tone];
   return (
     <View style={[styles.lane, { top: top + LANE_TOP }]}>
-      <View
-        role="alert"
-        style={[styles.pill, { backgroundColor: colors[toast.tone], borderColor: colors.surface }]}
-      >
+      <View role="alert" style={[styles.pill, { backgroundColor, borderColor: colors.surface }]}>
         <AppText variant="label" ink="onFill" centred>
           {toast.message}
         </AppText>
@@ -59,7 +58,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xl,
     paddingVertical: space.md,
     borderRadius: radius.sheet,
-    // Sets it off from a button of its own colour.
+    // Sets it off from whatever lies under it.
     borderWidth: 2,
   },
 });
