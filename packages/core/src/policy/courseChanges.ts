@@ -45,7 +45,7 @@ export function restoredCourse(course: Course, eventCount: number, now: number):
 
 const COPY_SUFFIX = ' (copy)';
 
-/** With no ids, so that saving it makes new controls and new secrets. */
+/** Its controls have no ids, so that saving it makes new ones with new secrets. */
 export function draftCopyOf(course: Course, id?: string): CourseDraft & { id?: string } {
   const stem = course.name.slice(0, COURSE_NAME_MAX_LENGTH - COPY_SUFFIX.length);
   return {
