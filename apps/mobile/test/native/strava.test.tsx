@@ -38,12 +38,14 @@ async function showButton({ strava = true, stravaLinked = false } = {}) {
   return server;
 }
 
-const button = () => screen.getByRole('button', { name: 'Upload to Strava' });
+const button = (disabled: boolean) =>
+  screen.findByRole('button', { name: 'Upload to Strava', disabled });
+const pressUpload = async () => userEvent.press(await button(false));
 
 test('a revoked link opens the system browser, and the upload then carries on', async () => {
   const server = await showButton({ stravaLinked: true });
   server.uploadToStrava.mockRejectedValueOnce(new ApiError('strava_unlinked', 'Connect first.'));
-  await userEvent.press(button());
+  await pressUpload();
 
   await screen.findByRole('button', { name: 'View on Strava' });
   expect(openAuthSessionAsync).toHaveBeenCalledWith(
@@ -61,8 +63,8 @@ test.each([
 ])('backing out of the browser links nothing: %j', async (result) => {
   const server = await showButton();
   jest.mocked(openAuthSessionAsync).mockResolvedValueOnce(result as WebBrowserAuthSessionResult);
-  await userEvent.press(button());
-  await userEvent.press(button());
+  await pressUpload();
+  await pressUpload();
 
   await screen.findByRole('button', { name: 'View on Strava' });
   expect(openAuthSessionAsync).toHaveBeenCalledTimes(2);
@@ -72,13 +74,16 @@ test.each([
 test('a run that is pending sync says so, and can be tried again', async () => {
   const server = await showButton({ stravaLinked: true });
   server.uploadToStrava.mockRejectedValueOnce(new ApiError('pending_sync', 'Pending sync.'));
-  await userEvent.press(button());
+  await pressUpload();
   await screen.findByText('Pending sync.');
-  expect(button()).toBeEnabled();
+
+  await pressUpload();
+  await screen.findByRole('button', { name: 'View on Strava' });
+  expect(server.uploadToStrava).toHaveBeenCalledTimes(2);
 });
 
 test('on a server without Strava, the button is off and says why', async () => {
   await showButton({ strava: false });
   await screen.findByText(/not set up on this server/);
-  expect(button()).toBeDisabled();
+  expect(await button(true)).toBeOnTheScreen();
 });
