@@ -104,7 +104,6 @@ export const courseSchema = z.object({
 export type Course = z.infer<typeof courseSchema>;
 export type Control = Course['controls'][number];
 export type CourseType = Course['type'];
-export type PunchMethod = Course['punchMethod'];
 
 /** A course as runners get it: enough to check a scan offline, and not enough to forge one. */
 export const raceCourseSchema = z.object({
