@@ -14,6 +14,7 @@ test('acceptance 10: a follower sees the marker of a runner update within 10 s',
   await register(runner, event);
 
   const watching = await openApp({ as: follower, path: `/event/${event.id}/live` });
+  await expect(watching.getByRole('heading', { name: event.name })).toBeVisible();
   await expect(watching.getByRole('status').filter({ hasText: 'Nobody is out' })).toContainText(
     'Live',
   );

@@ -15,7 +15,7 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>): ReactElement {
   return (
     <WithEvent id={route.params.eventId} title={t('live.title')}>
       {(event) => (
-        <Page title={t('live.title')}>
+        <Page title={event.name}>
           <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
             {isPremium ? <LiveField event={event} /> : <LiveRefusal reason="premium_required" />}
           </KeyboardAvoidingView>
