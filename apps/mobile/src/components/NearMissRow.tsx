@@ -25,19 +25,21 @@ export function missesWorthShowing(course: RaceCourse, misses: readonly NearMiss
 interface NearMissRowProps {
   course: RaceCourse;
   miss: NearMiss;
+  granted?: boolean;
   /** Brings it into view on the map. */
   onShow: (miss: NearMiss) => void;
   /** A button beside it. */
   children?: ReactNode;
 }
 
-export function NearMissRow({ course, miss, onShow, children }: NearMissRowProps): ReactElement {
+export function NearMissRow(props: NearMissRowProps): ReactElement {
+  const { course, miss, granted, onShow, children } = props;
   const { t } = useTranslation();
   return (
     <Row>
       <View style={styles.words}>
         <ListRow
-          icon={ICONS[miss.standing]}
+          icon={granted ? 'checkmark-circle-outline' : ICONS[miss.standing]}
           ink={INKS[miss.standing]}
           title={t('summary.misses.control', { label: labelOfMiss(course, miss) })}
           detail={t(`summary.misses.${miss.standing}`, {

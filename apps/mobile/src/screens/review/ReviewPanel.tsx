@@ -35,7 +35,7 @@ export function ReviewPanel({ run, review, onShow }: ReviewPanelProps): ReactEle
   const rowOf = (miss: NearMiss, verb: 'grant' | 'undo'): ReactElement => {
     const call = verb === 'grant' ? api.grantControl : api.undoGrant;
     return (
-      <NearMissRow key={miss.seq} {...{ course, miss, onShow }}>
+      <NearMissRow key={miss.seq} {...{ course, miss, onShow }} granted={verb === 'undo'}>
         {(verb === 'undo' || miss.standing === 'grantable') && (
           <Button
             label={t(`review.${verb}`)}
