@@ -59,6 +59,30 @@ test('one user sets and publishes a course; another joins, races it and is in th
   await expect(organiser).toHaveURL(/\/compare$/);
 });
 
+test('a published course leads to its event, and to a second one only on purpose', async ({
+  newPerson,
+}) => {
+  const { page } = await newPerson({ plan: 'premium' });
+  await button(page, 'Create course').click();
+  await tapOutCourse(page, 2);
+  await button(page, 'Publish').click();
+  await field(page, 'Event name').fill('Park sprint');
+  await button(page, 'Publish').click();
+  await expect(button(page, 'Copy code')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(page, 'Undo').click();
+  await expect(button(page, 'Manage event')).toBeDisabled();
+  await button(page, 'Save').click();
+  await button(page, 'Manage event').click();
+  await expect(page.getByRole('heading', { name: 'Park sprint' })).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(page, 'More actions').click();
+  await confirm(page, 'Publish another event');
+  await expect(page.getByText(/^“Park sprint” closes/)).toBeVisible();
+});
+
 test('an organiser edits an event, exports it, removes a person, replaces the code and closes it', async ({
   newAccount,
   openApp,

@@ -50,10 +50,12 @@ export function EditorFooter({ state, commands, saved }: EditorFooterProps): Rea
       </>
     );
   }
+  // An event runs on the saved course, so changes are saved before its code goes out.
+  const isAheadOfEvent = !!commands.manage && !isSaved;
   return (
     <Row>
       <Button
-        look="outline"
+        look={isAheadOfEvent ? 'primary' : 'outline'}
         grow={1}
         icon={isSaved ? 'checkmark' : undefined}
         label={t(isSaved ? 'editor.saved' : 'common.save')}
@@ -63,9 +65,9 @@ export function EditorFooter({ state, commands, saved }: EditorFooterProps): Rea
       />
       <Button
         grow={2}
-        label={t('editor.publish')}
-        disabled={commands.isSaving}
-        onPress={commands.publish}
+        label={t(commands.manage ? 'courses.menu.manage' : 'editor.publish')}
+        disabled={commands.isSaving || isAheadOfEvent}
+        onPress={commands.manage || commands.publish}
       />
     </Row>
   );

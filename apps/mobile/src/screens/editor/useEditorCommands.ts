@@ -104,7 +104,7 @@ export function useEditorCommands(
     showMenu: () =>
       showMenu(editor.get().history.present.name, '', {
         manage,
-        publishAgain: saved?.status === 'published' && saved.locked && saveAndOpen('Publish'),
+        publishAgain: manage && saveAndOpen('Publish'),
         testRun: saveAndOpen('TestRun'),
         qrSheet: saveAndOpen('QrSheet'),
         duplicate: !!saved && duplicate,

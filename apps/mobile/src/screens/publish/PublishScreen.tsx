@@ -28,8 +28,8 @@ import { publishCourse } from '../../services/editing/publishCourse';
 import { showOnForm } from '../../utils/formErrors';
 import { describeCourse, describePunching } from '../courses/describeCourse';
 import { keepEvent } from '../events/useEnterEvent';
-import { FreePlanNotice } from './FreePlanNotice';
 import { LiveSwitch } from './LiveSwitch';
+import { OpenEventNotice } from './OpenEventNotice';
 import { useOpenEvents } from './useOpenEvents';
 import { useSettingsForm } from './useSettingsForm';
 import { WindowFields } from './WindowFields';
@@ -93,7 +93,7 @@ function PublishForm({ course, navigation }: { course: Course } & Pick<Props, 'n
       }
     >
       <PageScroll>
-        {!isPremium && !eventId && <FreePlanNotice />}
+        {!eventId && <OpenEventNotice courseId={course.id} />}
         <Card>
           <Row gap="md">
             <CourseThumbnail sketch={layout.sketch} type={course.type} size={56} />
