@@ -2,7 +2,7 @@ import { squareRun } from '@orienteering/core/testing';
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import { uploadRun } from '../support/clients.ts';
-import { button, tapOutCourse } from './support/editing.ts';
+import { button, openTab, tapOutCourse } from './support/editing.ts';
 import { expect, expectAccessible, publishCourse, register, test } from './support/index.ts';
 import { finishAt, punchAt, startRace } from './support/racing.ts';
 import { field, signUp } from './support/signing.ts';
@@ -146,4 +146,24 @@ test('an organiser edits an event, exports it, removes a person, replaces the co
   expect((await stray.api.listEvents()).events).toEqual([]);
   await button(page, /^Finisher/).click();
   await expect(page).toHaveURL(/\/review$/);
+});
+
+test('long lists of events and runs are searched by name', async ({ newAccount, openApp }) => {
+  const owner = await newAccount({ plan: 'premium' });
+  for (const name of ['Skärgård', ...Array.from({ length: 8 }, (_, index) => `Park ${index}`)]) {
+    const event = await publishCourse(owner, {}, { name });
+    await uploadRun(owner, await register(owner, event), squareRun());
+  }
+  const page = await openApp({ as: owner });
+
+  for (const [tab, label] of [
+    ['Events', 'Search your events'],
+    ['History', 'Search your runs'],
+  ] as const) {
+    await openTab(page, tab);
+    await field(page, label).pressSequentially('SKARG');
+    await expect(button(page, /^(Skärgård|Park)/)).toHaveText([/^Skärgård/]);
+    await field(page, label).fill('Moor');
+    await expect(page.getByRole('status')).toHaveText('No name matches. Try fewer letters.');
+  }
 });

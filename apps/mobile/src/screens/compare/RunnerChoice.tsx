@@ -1,18 +1,10 @@
 import type { Result } from '@orienteering/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Icon,
-  ListRow,
-  QueryState,
-  Sheet,
-  SearchField,
-  usableData,
-} from '../../components/kit';
+import { AppText, Icon, ListRow, QueryState, Sheet, usableData } from '../../components/kit';
 import { useAccount } from '../../hooks/useAccount';
 import { useApiQuery } from '../../hooks/useApi';
-import { matching } from '../../utils/search';
+import { useNameSearch } from '../../hooks/useNameSearch';
 import { describeResult } from '../results/describeResult';
 
 interface RunnerChoiceProps {
@@ -33,19 +25,20 @@ export function RunnerChoice({
 }: RunnerChoiceProps): ReactElement {
   const { t } = useTranslation();
   const me = useAccount().id;
-  const [search, setSearch] = useState('');
   const query = useApiQuery('getResults', { params: { id: eventId } });
   const candidates = usableData(query)
     ?.results.filter(({ id, status }) => status !== 'running' && !shownIds.includes(id))
     .sort((a, b) => Number(b.userId === me) - Number(a.userId === me));
-  const found = matching(candidates ?? [], search, ({ displayName }) => displayName);
+  const { found, field, noMatch } = useNameSearch(
+    candidates,
+    'displayName',
+    t('common.findRunner'),
+  );
 
   return (
     <Sheet title={t('compare.add')} onClose={onClose}>
       {!candidates && <QueryState query={query} />}
-      {!!candidates?.length && (
-        <SearchField label={t('compare.search')} value={search} onChangeText={setSearch} />
-      )}
+      {field}
       {found.slice(0, MOST_ROWS).map((result) => (
         <ListRow
           key={result.id}
@@ -57,9 +50,8 @@ export function RunnerChoice({
           onPress={() => onChoose(result)}
         />
       ))}
-      {candidates && found.length === 0 && (
-        <AppText ink="muted">{t(search ? 'compare.noMatch' : 'compare.nobodyElse')}</AppText>
-      )}
+      {noMatch}
+      {candidates?.length === 0 && <AppText ink="muted">{t('compare.nobodyElse')}</AppText>}
       {found.length > MOST_ROWS && (
         <AppText ink="muted">
           {t('compare.keepTyping', { count: found.length - MOST_ROWS })}

@@ -12,18 +12,16 @@ import {
   PageList,
   QueryState,
   Row,
-  SearchField,
 } from '../../components/kit';
 import { useApiQuery } from '../../hooks/useApi';
+import { useNameSearch } from '../../hooks/useNameSearch';
 import { space } from '../../theme';
-import { matching } from '../../utils/search';
 import { CourseListItem } from './CourseListItem';
 import { useCourseMenu } from './useCourseMenu';
 import { isActive, useCreateCourse } from './useCreateCourse';
 import { useHasUnsavedWork } from './useHasUnsavedWork';
 
 const SHELVES = ['current', 'archived'] as const;
-const SEARCH_FROM_COUNT = 5;
 
 export function MyCoursesTab(): ReactElement {
   const { t } = useTranslation();
@@ -51,13 +49,12 @@ function CourseList({ courses, refresh }: CourseListProps): ReactElement {
   const importFile = useCreateCourse('ImportCourses');
   const showMenu = useCourseMenu();
   const hasUnsavedCourse = useHasUnsavedWork(null);
-  const [search, setSearch] = useState('');
   const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('current');
 
   const hasArchive = !courses.every(isActive);
   const showsArchive = hasArchive && shelf === 'archived';
   const shelved = courses.filter((course) => isActive(course) !== showsArchive);
-  const shown = matching(shelved, search, ({ name }) => name);
+  const search = useNameSearch(shelved, 'name', t('courses.search'));
   const buttons = (grow?: number): ReactElement => (
     <>
       <Button icon="add" label={t('courses.create')} grow={grow} onPress={create} />
@@ -73,7 +70,7 @@ function CourseList({ courses, refresh }: CourseListProps): ReactElement {
 
   return (
     <PageList
-      data={shown}
+      data={search.found}
       keyExtractor={({ id }) => id}
       refresh={refresh}
       ListHeaderComponent={
@@ -88,9 +85,7 @@ function CourseList({ courses, refresh }: CourseListProps): ReactElement {
             </Notice>
           )}
           {courses.length > 0 && <Row>{buttons(1)}</Row>}
-          {(courses.length >= SEARCH_FROM_COUNT || !!search) && (
-            <SearchField label={t('courses.search')} value={search} onChangeText={setSearch} />
-          )}
+          {search.field}
           {hasArchive && (
             <Chips
               label={t('courses.shelf.label')}
@@ -102,13 +97,7 @@ function CourseList({ courses, refresh }: CourseListProps): ReactElement {
         </View>
       }
       ListEmptyComponent={
-        search.trim() ? (
-          <EmptyState
-            icon="search"
-            title={t('courses.noMatch')}
-            message={t('courses.noMatchAdvice')}
-          />
-        ) : (
+        search.noMatch || (
           <EmptyState
             icon="map-outline"
             title={t(hasArchive ? 'courses.allArchived' : 'courses.empty')}

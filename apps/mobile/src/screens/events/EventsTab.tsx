@@ -7,6 +7,7 @@ import { AppText, Button, EmptyState, Page, PageList, QueryState, Row } from '..
 import { PendingSyncBanner } from '../../components/PendingSyncBanner';
 import { useApiQuery } from '../../hooks/useApi';
 import { useLocalRuns } from '../../hooks/useLocalRuns';
+import { useNameSearch } from '../../hooks/useNameSearch';
 import { useWindowStates, type WindowState } from '../../hooks/useWindowStates';
 import { invitation } from '../../services/invitation';
 import { space } from '../../theme';
@@ -41,8 +42,9 @@ export function EventsTab(): ReactElement {
   const query = useApiQuery('listEvents', {});
   const { refetch } = query;
   const events = query.data?.events;
-  const states = useWindowStates(events ?? []);
-  const entries = useMemo(() => inSections(events ?? [], states), [events, states]);
+  const { found, field, noMatch } = useNameSearch(events, 'name', t('events.search'));
+  const states = useWindowStates(found);
+  const entries = useMemo(() => inSections(found, states), [found, states]);
 
   useFocusEffect(
     useCallback(() => {
@@ -78,6 +80,7 @@ export function EventsTab(): ReactElement {
           <View style={styles.header}>
             {!isEmpty && <Row>{waysIn}</Row>}
             <PendingSyncBanner />
+            {field}
           </View>
         }
         ListEmptyComponent={
@@ -90,7 +93,7 @@ export function EventsTab(): ReactElement {
               {waysIn}
             </EmptyState>
           ) : (
-            <QueryState query={query} />
+            noMatch || <QueryState query={query} />
           )
         }
         renderItem={({ item: { state, event } }) =>

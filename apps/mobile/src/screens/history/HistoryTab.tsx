@@ -1,9 +1,12 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, Notice, Page, PageList, QueryState } from '../../components/kit';
 import { useApiQuery } from '../../hooks/useApi';
 import { useLocalRuns } from '../../hooks/useLocalRuns';
+import { useNameSearch } from '../../hooks/useNameSearch';
+import { space } from '../../theme';
 import { mergeRuns } from './mergeRuns';
 import { PastRunCard } from './PastRunCard';
 
@@ -14,6 +17,7 @@ export function HistoryTab(): ReactElement {
   const { data, error, refetch } = query;
   const local = useLocalRuns();
   const runs = useMemo(() => mergeRuns(data?.runs ?? [], local ?? []), [data, local]);
+  const search = useNameSearch(runs, 'title', t('history.search'));
   // Places change as others finish, and a tab stays mounted.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
@@ -29,17 +33,25 @@ export function HistoryTab(): ReactElement {
     <QueryState query={query} />
   );
   const isIncomplete = !data && !!error && runs.length > 0;
+  const header = (isIncomplete || search.field) && (
+    <View style={styles.header}>
+      {isIncomplete && <Notice message={t('history.incomplete')} />}
+      {search.field}
+    </View>
+  );
 
   return (
     <Page title={t('common.tabs.History')}>
       <PageList
-        data={runs}
+        data={search.found}
         refresh={refetch}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <PastRunCard run={item} />}
-        ListHeaderComponent={isIncomplete ? <Notice message={t('history.incomplete')} /> : null}
-        ListEmptyComponent={empty}
+        ListHeaderComponent={header || null}
+        ListEmptyComponent={search.noMatch || empty}
       />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: space.md } });

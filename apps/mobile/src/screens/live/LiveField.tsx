@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { AppText, Badge, Row, SearchField } from '../../components/kit';
+import { AppText, Badge, Row } from '../../components/kit';
 import { LiveBadge } from '../../components/LiveBadge';
 import {
   CourseMapView,
@@ -12,21 +12,18 @@ import {
   type CourseMapHandle,
   type RunnerMarker,
 } from '../../components/map';
+import { useNameSearch } from '../../hooks/useNameSearch';
 import { MAP_COLORS, space, TRACK_COLORS } from '../../theme';
-import { matching } from '../../utils/search';
 import { LiveRefusal } from './LiveRefusal';
 import { LiveRunnerRow } from './LiveRunnerRow';
 import { useLiveRunners } from './useLiveRunners';
-
-/** Fewer runners than this are found at a glance. */
-const SEARCH_FROM = 6;
 
 export function LiveField({ event }: { event: RaceEvent }): ReactElement {
   const { t } = useTranslation();
   const { connection, refusal, runners } = useLiveRunners(event);
   const map = useRef<CourseMapHandle>(null);
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
-  const [search, setSearch] = useState('');
+  const search = useNameSearch(runners, 'name', t('common.findRunner'));
   const [chosen, setChosen] = useState<{ id: string; followed: boolean } | null>(null);
 
   if (refusal) return <LiveRefusal reason={refusal.code} message={refusal.message} />;
@@ -79,13 +76,11 @@ export function LiveField({ event }: { event: RaceEvent }): ReactElement {
             <Badge label={t(`live.connection.${connection}`)} tone="warning" icon="sync-outline" />
           )}
         </Row>
-        {runners.length >= SEARCH_FROM && (
-          <SearchField label={t('live.search')} value={search} onChangeText={setSearch} />
-        )}
+        {search.field}
       </View>
       <FlatList
         tabIndex={0}
-        data={matching(runners, search, ({ name }) => name ?? '')}
+        data={search.found}
         keyExtractor={({ id }) => id}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
@@ -98,9 +93,11 @@ export function LiveField({ event }: { event: RaceEvent }): ReactElement {
           />
         )}
         ListEmptyComponent={
-          <AppText ink="muted" style={styles.empty}>
-            {t(search ? 'live.noMatch' : 'live.nobody')}
-          </AppText>
+          search.noMatch || (
+            <AppText ink="muted" style={styles.empty}>
+              {t('live.nobody')}
+            </AppText>
+          )
         }
       />
     </MapLayout>

@@ -12,13 +12,12 @@ import {
   PageList,
   QueryState,
   Row,
-  SearchField,
 } from '../../components/kit';
 import { useApiQuery } from '../../hooks/useApi';
+import { useNameSearch } from '../../hooks/useNameSearch';
 import { useWindowState } from '../../hooks/useWindowStates';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
-import { matching } from '../../utils/search';
 import { WindowBadge } from '../events/EventFacts';
 import { WithEvent } from '../events/WithEvent';
 import { EventTools } from './EventTools';
@@ -29,7 +28,6 @@ import { ReviewRequests } from './ReviewRequests';
 import { useInvitation } from './useInvitation';
 
 const REFRESH_MS = 10_000;
-const SEARCH_FROM_COUNT = 10;
 
 export function ManageEventScreen({ route }: ScreenProps<'ManageEvent'>): ReactElement {
   const { t } = useTranslation();
@@ -46,17 +44,14 @@ function Management({ event }: { event: RaceEvent }): ReactElement {
   const state = useWindowState(event);
   const { link, share } = useInvitation(event);
   const [showsPeople, setShowsPeople] = useState(false);
-  const [search, setSearch] = useState('');
   const query = useApiQuery(
     'listEventPeople',
     { params: { id: event.id } },
     { enabled: useIsFocused(), refetchInterval: REFRESH_MS },
   );
   const people = query.data?.people;
-  const rows = useMemo(
-    () => peopleRows(matching(people ?? [], search, ({ displayName }) => displayName)),
-    [people, search],
-  );
+  const search = useNameSearch(people, 'displayName', t('manage.people.search'));
+  const rows = useMemo(() => peopleRows(search.found), [search.found]);
   const requests = people?.filter((person) => groupOf(person) === 'review') ?? [];
   const peopleLabel = people?.length
     ? t('manage.peopleTabCounted', { total: people.length })
@@ -80,9 +75,7 @@ function Management({ event }: { event: RaceEvent }): ReactElement {
         onChange={setShowsPeople}
       />
       {showsPeople ? (
-        ((people?.length ?? 0) >= SEARCH_FROM_COUNT || !!search) && (
-          <SearchField label={t('manage.people.search')} value={search} onChangeText={setSearch} />
-        )
+        search.field
       ) : (
         <>
           <ReviewRequests requests={requests} onShowAll={() => setShowsPeople(true)} />
@@ -95,8 +88,8 @@ function Management({ event }: { event: RaceEvent }): ReactElement {
   const nobody = people ? (
     <EmptyState
       icon="people-outline"
-      title={t(people.length ? 'manage.people.noMatch' : 'manage.people.emptyTitle')}
-      message={t(people.length ? 'courses.noMatchAdvice' : 'manage.people.emptyMessage')}
+      title={t('manage.people.emptyTitle')}
+      message={t('manage.people.emptyMessage')}
     />
   ) : (
     <QueryState query={query} />
@@ -121,7 +114,7 @@ function Management({ event }: { event: RaceEvent }): ReactElement {
         data={showsPeople ? rows : []}
         keyExtractor={(row) => ('group' in row ? row.group : row.userId)}
         ListHeaderComponent={header}
-        ListEmptyComponent={showsPeople ? nobody : undefined}
+        ListEmptyComponent={showsPeople ? search.noMatch || nobody : undefined}
         renderItem={({ item }) =>
           'group' in item ? (
             <AppText

@@ -10,18 +10,17 @@ import {
   Page,
   PageList,
   QueryState,
-  SearchField,
 } from '../../components/kit';
+import { useNameSearch } from '../../hooks/useNameSearch';
 import type { ScreenProps } from '../../navigation/routes';
 import { space } from '../../theme';
-import { matching } from '../../utils/search';
 import { describeEventCourse } from '../events/EventFacts';
 import { WithEvent } from '../events/WithEvent';
 import { fastestLegs } from './legs';
 import { ResultRow } from './ResultRow';
 import { useStandings } from './useStandings';
 
-/** A longer table gets a search box, and an own row further down is also pinned below it. */
+/** An own row further down is also pinned below the table. */
 const ROWS_AT_A_GLANCE = 6;
 
 export function ResultsScreen({ route }: ScreenProps<'Results'>): ReactElement {
@@ -37,7 +36,7 @@ function ResultsTable({ event }: { event: RaceEvent }): ReactElement {
   const { t } = useTranslation();
   const { query, standings, leader } = useStandings(event);
   const [showsSplits, setShowsSplits] = useState(false);
-  const [search, setSearch] = useState('');
+  const search = useNameSearch(standings, 'displayName', t('common.findRunner'));
   const { course } = event;
   const hasFixedLegs = course.type === 'standard';
 
@@ -45,10 +44,6 @@ function ResultsTable({ event }: { event: RaceEvent }): ReactElement {
     () =>
       showsSplits ? { course, fastest: fastestLegs(hasFixedLegs ? standings : []) } : undefined,
     [showsSplits, course, hasFixedLegs, standings],
-  );
-  const found = useMemo(
-    () => matching(standings, search, ({ displayName }) => displayName),
-    [standings, search],
   );
   const pinned = standings.slice(ROWS_AT_A_GLANCE).find(({ id }) => id === event.myRun?.id);
 
@@ -73,9 +68,7 @@ function ResultsTable({ event }: { event: RaceEvent }): ReactElement {
             value={showsSplits}
             onChange={setShowsSplits}
           />
-          {standings.length > ROWS_AT_A_GLANCE && (
-            <SearchField label={t('results.search')} value={search} onChangeText={setSearch} />
-          )}
+          {search.field}
           <AppText variant="caption" ink="muted">
             {t(showsSplits ? splitsHint : 'results.tapHint')}
           </AppText>
@@ -83,7 +76,15 @@ function ResultsTable({ event }: { event: RaceEvent }): ReactElement {
       )}
     </View>
   );
-  const absence = standings.length > 0 ? 'noMatch' : 'empty';
+  const nobody = query.data ? (
+    <EmptyState
+      icon="podium-outline"
+      title={t('results.emptyTitle')}
+      message={t('results.empty')}
+    />
+  ) : (
+    <QueryState query={query} />
+  );
 
   return (
     <Page
@@ -92,20 +93,10 @@ function ResultsTable({ event }: { event: RaceEvent }): ReactElement {
     >
       <PageList
         dense
-        data={found}
+        data={search.found}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          query.data ? (
-            <EmptyState
-              icon="podium-outline"
-              title={t(`results.${absence}Title`)}
-              message={t(`results.${absence}`)}
-            />
-          ) : (
-            <QueryState query={query} />
-          )
-        }
+        ListEmptyComponent={search.noMatch || nobody}
         renderItem={({ item }) => <ResultRow standing={item} {...{ leader, splits }} />}
       />
     </Page>
