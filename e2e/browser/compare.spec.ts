@@ -27,11 +27,11 @@ test('a premium runner compares tracks and splits, and replays them', async ({
 
   const page = await openApp({ as: fast, path: `/run/${runId}/compare` });
   const legend = page.getByRole('list', { name: 'Runners' }).getByRole('listitem');
-  await expect(legend).toHaveText([/Fast runner3:17 · 788 m/]);
+  await expect(legend).toHaveText([/Fast runner3:17 · 788\sm/]);
 
   await page.getByRole('button', { name: 'Add a runner' }).click();
   await page.getByRole('button', { name: /Slów <b>runner/ }).click();
-  await expect(legend).toHaveText([/Fast runner/, /Slów <b>runner<\/b>6:33 · 786 m/]);
+  await expect(legend).toHaveText([/Fast runner/, /Slów <b>runner<\/b>6:33 · 786\sm/]);
   const firstLeg = page.getByRole('table', { name: 'Splits' }).getByRole('row').nth(1);
   await expect(firstLeg.getByRole('cell')).toHaveText(['★ 0:470:47', '1:331:33']);
 

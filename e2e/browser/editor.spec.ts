@@ -73,7 +73,7 @@ test('a course is shaped by pointer and by form, undone, saved and exported', as
   await button(page, 'Save').click();
   await expect(page.getByText('Enter a whole number from 5 to 50.')).toBeVisible();
   await page.getByLabel('Punch radius').fill('10');
-  await expect(page.getByText(/Phones err by 5 to 12 m/)).toBeVisible();
+  await expect(page.getByText(/Phones err by 5 to 12\sm/)).toBeVisible();
   await button(page, 'Save').click();
   await expect(button(page, 'Saved')).toBeVisible();
 

@@ -194,7 +194,7 @@ test('a missed punch goes from a request for review to an adjusted result', asyn
   }
   await tapFinish(page);
   await expect(resultCard(page)).toContainText('Mispunch');
-  await expect(page.getByRole('button', { name: /^Control 1 Passed 20 m away/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Control 1 Passed 20\sm away/ })).toBeVisible();
   await page.getByRole('button', { name: 'Ask for a review' }).click();
   await expect(page.getByText('Review requested.')).toBeVisible();
 

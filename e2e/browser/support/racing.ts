@@ -9,7 +9,7 @@ export function moveTo(page: Page, { lat, lon }: LatLng, accuracyM = 5): Promise
 export async function startRace(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Start', exact: true }).click();
   await expect(page.getByRole('timer')).toBeVisible();
-  await expect(page.getByText(/GPS ±\d+ m/)).toBeVisible();
+  await expect(page.getByText(/GPS ±\d+\sm/)).toBeVisible();
 }
 
 /** Goes to a control, and waits for its punch. Its label is its number, or else its code. */

@@ -121,7 +121,7 @@ export async function tour(
   await press(/Mispunch/, 'compare', 'Add a runner');
   await press('Add a runner', 'runner choice', rival.user.displayName);
 
-  await open(`/event/${coming.id}/start`, 'pre-start', /±\s?5 m/);
+  await open(`/event/${coming.id}/start`, 'pre-start', '±5 m');
   await startRace(page);
   await punchAt(page, at(200, 0), 1);
   await stopAt('race', 'Next: 2');
