@@ -40,7 +40,8 @@ export function letteringAt({ x, y }: Pixel, text: string, sizePx: number): Obst
 }
 
 function distanceTo({ x, y }: Pixel, { from, to, radiusPx }: Obstacle): number {
-  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
   const along = ((x - from.x) * dx + (y - from.y) * dy) / (dx * dx + dy * dy || 1);
   const share = Math.max(0, Math.min(1, along));
   return Math.sqrt((from.x + share * dx - x) ** 2 + (from.y + share * dy - y) ** 2) - radiusPx;
@@ -56,6 +57,18 @@ function overlap(a: Box, b: Box): boolean {
     Math.abs(a.x - b.x) < a.halfWidth + b.halfWidth + GAP_PX &&
     Math.abs(a.y - b.y) < a.halfHeight + b.halfHeight + GAP_PX
   );
+}
+
+function boxed({ from, to, radiusPx }: Obstacle): Obstacle & Box {
+  return {
+    from,
+    to,
+    radiusPx,
+    x: (from.x + to.x) / 2,
+    y: (from.y + to.y) / 2,
+    halfWidth: Math.abs(to.x - from.x) / 2 + radiusPx,
+    halfHeight: Math.abs(to.y - from.y) / 2 + radiusPx,
+  };
 }
 
 function boxBeside({ around, radiusPx, text, sizePx }: LabelRequest, angle: number): Box {
@@ -74,16 +87,22 @@ export function createLabelPlacer(
   obstacles: readonly Obstacle[],
 ): (request: LabelRequest) => Pixel | null {
   const placed: Box[] = [];
+  const boxes = obstacles.map(boxed);
   return (request) => {
     const { around, radiusPx, text, sizePx, angle, essential } = request;
     const reachPx = radiusPx + textWidthPx(text, sizePx) + sizePx;
-    const near = obstacles.filter((obstacle) => distanceTo(around, obstacle) < reachPx);
+    // Boxes rule out most of a large course for far less than its distances would cost.
+    const surroundings = boxed(circleAt(around, reachPx));
+    const neighbours = placed.filter((other) => overlap(surroundings, other));
+    const near = boxes.filter((obstacle) => overlap(surroundings, obstacle));
     let best = essential ? boxBeside(request, angle) : null;
     let fewest = Infinity;
     for (const turn of TURNS) {
       const box = boxBeside(request, angle + turn);
-      if (placed.some((other) => overlap(box, other))) continue;
-      const covered = near.filter((obstacle) => covers(box, obstacle)).length;
+      if (neighbours.some((other) => overlap(box, other))) continue;
+      const covered = near.filter(
+        (obstacle) => overlap(box, obstacle) && covers(box, obstacle),
+      ).length;
       if (covered < fewest) [best, fewest] = [box, covered];
       if (covered === 0) break;
     }

@@ -49,11 +49,9 @@ function labelOf(course: DrawnCourse, place: Place, standing: Standing): string 
 }
 
 /** The side that faces away from the place's own legs; with none, above and to one side. */
-function openSide(site: Sited, legs: readonly [Sited, Sited][], eastEdge: number): number {
+function openSide(site: Sited, joined: readonly Sited[], eastEdge: number): number {
   const away = { x: eastEdge - site.x < WIDE_LABEL_PX ? -0.02 : 0.02, y: -0.02 };
-  for (const [from, to] of legs) {
-    if (from !== site && to !== site) continue;
-    const other = from === site ? to : from;
+  for (const other of joined) {
     const length = Math.hypot(site.x - other.x, site.y - other.y) || 1;
     away.x += (site.x - other.x) / length;
     away.y += (site.y - other.y) / length;
@@ -82,8 +80,11 @@ export function drawOverprint(
   const isDrawn = ({ place }: Sited): boolean => !only || place === only;
   const shapes: Shape[] = [];
 
+  const joined = new Map(stops.map((site): [Sited, Sited[]] => [site, []]));
   const firstSeq = course.start ? 1 : 2;
   legs.forEach(([from, to], index) => {
+    joined.get(from)!.push(to);
+    joined.get(to)!.push(from);
     const ends = (isDrawn(from) || isDrawn(to)) && legBetween(from, to);
     if (!ends) return;
     const opacity = marks.punchedSeqs?.includes(index + firstSeq) ? 0.4 : 1;
@@ -117,7 +118,7 @@ export function drawOverprint(
 
     const text = labelOf(course, site.place, standing);
     const essential = standing === 'next' || standing === 'selected' || standing === 'missed';
-    const angle = openSide(site, legs, eastEdge);
+    const angle = openSide(site, joined.get(site)!, eastEdge);
     const spot = placeLabel({ around: site, radiusPx, text, sizePx, angle, essential });
     if (!spot) continue;
     const label = { text, color, sizePx, target: { point } };
