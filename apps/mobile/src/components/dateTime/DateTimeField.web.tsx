@@ -1,8 +1,19 @@
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
-import { CONTROL_HEIGHT, font, radius, space, useColors, useScheme } from '../../theme';
+import {
+  CONTROL_HEIGHT,
+  font,
+  radius,
+  space,
+  useColors,
+  useScheme,
+  useTextScale,
+} from '../../theme';
 import { FieldFrame } from '../kit';
 import type { DateTimeFieldProps } from './types';
+
+/** Any larger, and a date with its time no longer fits across a small phone. */
+const MOST_SCALE = 1.3;
 
 export function DateTimeField({ label, value, onChange, error }: DateTimeFieldProps): ReactElement {
   const colors = useColors();
@@ -25,7 +36,7 @@ export function DateTimeField({ label, value, onChange, error }: DateTimeFieldPr
           background: colors.surface,
           color: colors.text,
           colorScheme: useScheme(),
-          font: `16px ${font.regular}`,
+          font: `${16 * Math.min(useTextScale(), MOST_SCALE)}px ${font.regular}`,
         }}
       />
     </FieldFrame>
