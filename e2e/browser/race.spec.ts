@@ -179,6 +179,27 @@ test('a second tab cannot race until the first is closed, and then carries the r
   await punchAt(second, CONTROLS[1], 2);
 });
 
+test('a browser whose first visit was cut short can still race', async ({
+  newAccount,
+  openApp,
+}) => {
+  const runner = await newAccount();
+  const event = await publishCourse(runner);
+  await register(runner, event);
+  const page = await openApp({ as: runner, path: '/health' });
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await pool.getFileHandle('first-of-six', { create: true });
+  });
+
+  await page.goto(`/event/${event.id}/start`);
+  await startRace(page);
+  await punchAt(page, at(200, 0), 1);
+  await page.reload();
+  await expect(page.getByText('Next: 2')).toBeVisible();
+});
+
 test('a missed punch goes from a request for review to an adjusted result', async ({
   newAccount,
   openApp,
