@@ -19,7 +19,6 @@ import {
   usableData,
 } from '../../components/kit';
 import { CourseThumbnail } from '../../components/map';
-import { useIsPremium } from '../../hooks/useAccount';
 import { useAction, useApiQuery } from '../../hooks/useApi';
 import type { ScreenProps } from '../../navigation/routes';
 import { api } from '../../services/api';
@@ -52,7 +51,6 @@ export function PublishScreen({ navigation, route }: Props): ReactElement {
 
 function PublishForm({ course, navigation }: { course: Course } & Pick<Props, 'navigation'>) {
   const { t } = useTranslation();
-  const isPremium = useIsPremium();
   // One id for every try, so that a reply lost on the way cannot leave two events.
   const [id] = useState(randomUUID);
   const [openedAt] = useState(serverNow);
