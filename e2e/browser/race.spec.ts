@@ -248,6 +248,35 @@ test('a missed punch goes from a request for review to an adjusted result', asyn
   ]);
 });
 
+test('the clock counts a sleep and ignores a change of date, across a reload', async ({
+  atStart,
+}) => {
+  const { page } = atStart;
+  const moveDate = async (minutes: number) => {
+    const script = `{ const read = Date.now; Date.now = () => read() + ${minutes * 60_000}; null }`;
+    await page.addInitScript(script);
+    await page.evaluate(script);
+  };
+  const setVisibility = (state: string) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  await startRace(page);
+
+  await moveDate(-60);
+  await punchAt(page, CONTROLS[0], 1);
+  await setVisibility('hidden');
+  await moveDate(10);
+  await setVisibility('visible');
+  await punchAt(page, CONTROLS[1], 2);
+  await moveDate(30);
+  await punchAt(page, CONTROLS[2], 3);
+  await page.reload();
+
+  await expect(page.getByRole('timer')).toHaveText(/^1[01]:\d\d$/);
+});
+
 test('the simulated runner finishes a QR-only course with no location, across a reload', async ({
   newAccount,
   openApp,

@@ -48,7 +48,7 @@ export async function startBusyPhone(url: string, event: RaceEvent): Promise<Bus
   const nowMs = () => second * 1000;
   const { recorder, localRuns } = createRaceEngine({
     openSql: async () => openNodeSql(),
-    clocks: { wallMs: nowMs, monotonicMs: nowMs, awakeSinceMs: () => 0 },
+    clocks: { wallMs: nowMs, monotonicMs: nowMs },
     serverNow: Date.now,
     newId: randomUUID,
     random: Math.random,

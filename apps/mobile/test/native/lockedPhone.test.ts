@@ -1,5 +1,12 @@
-import type { CourseDraft, Fix } from '@orienteering/core';
-import { fixAt, ORIGIN, runAlong, squareDraft, squareRun } from '@orienteering/core/testing';
+import type { Fix } from '@orienteering/core';
+import {
+  fixAt,
+  ORIGIN,
+  raceCourse,
+  runAlong,
+  squareDraft,
+  squareRun,
+} from '@orienteering/core/testing';
 import { createFakeServer } from '../../src/services/api/fake';
 import { openNodeSql } from '../support/nodeSql';
 
@@ -8,6 +15,11 @@ import { openNodeSql } from '../support/nodeSql';
 let mockDisk: unknown;
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: async () => mockDisk }));
 jest.mock('../../App', () => ({ App: () => null }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  requireOptionalNativeModule: (name: string) =>
+    name === 'BootClock' ? { sinceBootMs: () => 86_400_000 + performance.now() } : null,
+}));
 
 const settle = (): Promise<void> => jest.advanceTimersByTimeAsync(0);
 
@@ -15,6 +27,14 @@ beforeEach(() => {
   jest.useFakeTimers();
   mockDisk = openNodeSql();
 });
+
+/** Jest also winds its clocks back, which a kill does not. */
+function dropTimers(): void {
+  const [date, timerMs] = [Date.now(), performance.now()];
+  jest.clearAllTimers();
+  jest.advanceTimersByTime(timerMs);
+  jest.setSystemTime(date);
+}
 
 function bootApp() {
   jest.resetModules();
@@ -31,17 +51,13 @@ function bootApp() {
 }
 type App = ReturnType<typeof bootApp>;
 
-async function startRace({
-  voice = true,
-  ...draft
-}: Partial<CourseDraft> & { voice?: boolean } = {}) {
-  const app = bootApp();
+async function startRace({ voice = true, app = bootApp() } = {}) {
   const fake = createFakeServer();
   const account = fake.addUser({ premium: true });
   const api = fake.connect(account.token);
   app.connectTo(fake.connect);
   await app.session.begin(account);
-  const { id: courseId } = await api.createCourse({ body: squareDraft(draft) });
+  const { id: courseId } = await api.createCourse({ body: squareDraft() });
   const window = { opensAt: Date.now(), closesAt: Date.now() + 3_600_000 };
   const event = await api.publishEvent({ body: { courseId, name: 'Club night', ...window } });
   const { myRun, course } = await api.register({
@@ -50,26 +66,41 @@ async function startRace({
   });
 
   const startedAt = Date.now();
+  const timerAtStart = performance.now();
   const race = { id: myRun!.id, userId: account.user.id, eventId: event.id, title: event.name };
   await app.recorder.start(
     { ...race, course, map: null, voice, shareLive: false, simulated: false },
-    { fix: { ...ORIGIN, accuracyM: 5, timestamp: startedAt }, monotonicMs: performance.now() },
+    {
+      fix: { ...ORIGIN, accuracyM: 5, timestamp: startedAt },
+      monotonicMs: app.raceClocks.monotonicMs(),
+    },
   );
   await settle();
 
-  /** Lets time pass until the last of the fixes, then hands them over in one batch. */
+  const trueMs = (): number => performance.now() - timerAtStart;
+  /** Lets time pass until the last of the fixes, then hands them over with the phone's date. */
   async function deliver(to: App, fixes: Fix[]): Promise<void> {
-    await jest.advanceTimersByTimeAsync(Math.max(0, startedAt + fixes.at(-1)!.atMs - Date.now()));
+    await jest.advanceTimersByTimeAsync(Math.max(0, fixes.at(-1)!.atMs - trueMs()));
     await to.deliverToTask(
-      fixes.map((fix) => to.locationAt(fix, startedAt + fix.atMs, fix.accuracyM)),
+      fixes.map((fix) => to.locationAt(fix, Date.now() - trueMs() + fix.atMs, fix.accuracyM)),
     );
     await settle();
   }
   async function run(to: App, fixes: Fix[]): Promise<void> {
     for (const fix of fixes) await deliver(to, [fix]);
   }
+  /** Kills the app, which the system then starts in the background. */
+  async function kill(): Promise<App> {
+    dropTimers();
+    const reborn = bootApp();
+    reborn.connectTo(fake.connect);
+    await reborn.session.begin(account);
+    reborn.phone.isTracking = true;
+    reborn.location.startLocationUpdatesAsync.mockRejectedValue(new Error('In the background'));
+    return reborn;
+  }
   const onServer = () => api.getRun({ params: { id: race.id } });
-  return { app, fake, account, deliver, run, onServer, startedAt };
+  return { app, fake, deliver, run, kill, onServer, startedAt };
 }
 
 test('a whole race is recorded, spoken and uploaded, and then tracking stops', async () => {
@@ -145,19 +176,43 @@ test('an accuracy of 0 or less is unknown, and punches nothing', async () => {
 });
 
 test('after a kill, the task alone picks the race up and finishes it', async () => {
-  const { app, fake, account, run, onServer } = await startRace();
+  const { app, run, kill, onServer } = await startRace();
   await run(app, squareRun().slice(0, 100));
 
-  jest.clearAllTimers();
-  const reborn = bootApp();
-  reborn.connectTo(fake.connect);
-  await reborn.session.begin(account);
-  reborn.phone.isTracking = true;
-  reborn.location.startLocationUpdatesAsync.mockRejectedValue(new Error('In the background'));
+  const reborn = await kill();
   await run(reborn, squareRun().slice(100));
 
   expect(await onServer()).toMatchObject({ status: 'finished', elapsedS: 197, provisional: false });
   expect(reborn.spoken()).toEqual(['Control 3', 'Finished in 3 minutes 17 seconds']);
+});
+
+test('the date can be set, with the phone locked or the app dead, and the time stands', async () => {
+  const { app, run, kill, onServer } = await startRace();
+  await run(app, squareRun().slice(0, 40));
+  jest.setSystemTime(Date.now() + 90_000);
+  await run(app, squareRun().slice(40, 100));
+
+  await jest.advanceTimersByTimeAsync(30_000);
+  jest.setSystemTime(Date.now() - 25_000);
+  await run(await kill(), squareRun().slice(130));
+
+  expect(await onServer()).toMatchObject({ status: 'finished', elapsedS: 197, provisional: false });
+});
+
+test('the time that a simulated runner skipped is not taken from the next race', async () => {
+  const app = bootApp();
+  const switches = { voice: false, shareLive: false };
+  const practice = { id: 'practice', userId: 'user', eventId: null, course: raceCourse() };
+  await require('../../src/services/simulation').startSimulatedRace({ ...practice, ...switches });
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(app.recorder.get().phase).toBe('idle');
+
+  const { kill } = await startRace({ app });
+  await jest.advanceTimersByTimeAsync(30_000);
+  const { recorder } = await kill();
+  await recorder.restore();
+
+  expect(recorder.nowMs()).toBe(30_000);
 });
 
 test('the task waits for no upload, since Android rations its time', async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { UnreachableError, type Api, type Cue, type Fix } from '@orienteering/core';
+import { UnreachableError, type Api, type Cue, type Evidence, type Fix } from '@orienteering/core';
 import { ORIGIN, raceCourse } from '@orienteering/core/testing';
 import { createRaceEngine, type RaceEngine } from '../../src/services/race/raceEngine';
 import type { DeviceFix, RunSetup } from '../../src/services/race/types';
@@ -26,16 +26,15 @@ export class Phone {
   readonly sql: NodeSql;
   readonly cues: Cue[] = [];
   /** True milliseconds since Start, and how far each clock is from the truth. */
-  readonly time = { ms: 0, wallErrorMs: 0, fixErrorMs: 0, sleptMs: 0 };
-  /** When the app came on screen, by the monotonic clock. Null while the phone is locked. */
-  awakeSinceMs: number | null = null;
+  readonly time = { ms: 0, wallErrorMs: 0, fixErrorMs: 0 };
+  /** When the phone was last switched on, in true milliseconds since Start. */
+  bootedAtMs = -30 * 86_400_000;
   userId: string | null;
   /** Called before each write to the database; a test may kill the app there. */
   beforeWrite = (): void => {};
   private readonly apiOf: (userId: string) => Api;
   private readonly startsAt: number;
   private life = {};
-  private launchedAtMs = 0;
 
   constructor({ apiOf = noNetwork, userId = 'runner', now, path }: PhoneOptions = {}) {
     this.apiOf = apiOf;
@@ -50,7 +49,6 @@ export class Phone {
     const life = (this.life = {});
     const { sql, time } = this;
     if (sql.native.inTransaction) sql.native.exec('ROLLBACK');
-    this.launchedAtMs = time.ms - time.sleptMs;
     const whileAlive = <Value>(act: () => Promise<Value>) =>
       this.life === life ? act() : never<Value>();
     this.engine = createRaceEngine({
@@ -69,7 +67,6 @@ export class Phone {
       clocks: {
         wallMs: () => this.startsAt + time.ms + time.wallErrorMs,
         monotonicMs: () => this.monotonicMs(),
-        awakeSinceMs: () => this.awakeSinceMs,
       },
       serverNow: () => this.startsAt + time.ms,
       newId: randomUUID,
@@ -82,8 +79,14 @@ export class Phone {
     this.engine.recorder.onCues((cues) => this.cues.push(...cues));
   }
 
+  /** Switches the phone off and on, and starts the app. */
+  reboot(): void {
+    this.bootedAtMs = this.time.ms;
+    this.relaunch();
+  }
+
   monotonicMs(): number {
-    return this.time.ms - this.time.sleptMs - this.launchedAtMs;
+    return this.time.ms - this.bootedAtMs;
   }
 
   stamped({ atMs, ...position }: Fix): DeviceFix {
@@ -96,7 +99,7 @@ export class Phone {
     const run = { id: 'run', userId: this.userId!, eventId: 'event', title: 'Club night' };
     return this.engine.recorder.start(
       { ...plain, ...run, course: raceCourse(), ...setup },
-      { fix, monotonicMs: 0 },
+      { fix, monotonicMs: this.monotonicMs() },
     );
   }
 
@@ -110,6 +113,14 @@ export class Phone {
     for (const fix of fixes) await this.deliver([fix]);
   }
 
+  punchTimesS(): number[] {
+    return this.engine.recorder.get().race!.state.punches.map(({ atMs }) => atMs / 1000);
+  }
+
+  async stored(): Promise<Evidence> {
+    return (await this.engine.localRuns.read('run'))!.evidence;
+  }
+
   async latestRun() {
     await this.engine.localRuns.refresh();
     return this.engine.localRuns.get()![0]!;
@@ -119,4 +130,10 @@ export class Phone {
     this.life = {};
     this.sql.native.close();
   }
+}
+
+export async function started(setup: Partial<RunSetup> = {}): Promise<Phone> {
+  const phone = new Phone();
+  await phone.start(setup);
+  return phone;
 }

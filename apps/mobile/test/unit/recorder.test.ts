@@ -2,21 +2,9 @@ import { cleanTrack, judgeRun, pathLengthM } from '@orienteering/core';
 import { fixAt, qrTextOf, raceCourse, savedCourse, squareRun } from '@orienteering/core/testing';
 import { describe, expect, it } from 'vitest';
 import { createFreshnessCheck } from '../../src/services/race/freshness';
-import { Phone } from '../support/phone';
+import { started } from '../support/phone';
 
-const HOUR_MS = 3_600_000;
-const YEAR_MS = 365 * 24 * HOUR_MS;
 const lap = squareRun();
-
-async function started(setup = {}) {
-  const phone = new Phone();
-  await phone.start(setup);
-  return phone;
-}
-
-const race = (phone) => phone.engine.recorder.get().race;
-const punchTimesS = (phone) => race(phone).state.punches.map(({ atMs }) => atMs / 1000);
-const stored = async (phone) => (await phone.engine.localRuns.read('run')).evidence;
 
 describe('the recorder', () => {
   it('resumes the same race, clock and punches after a kill at control 3', async () => {
@@ -28,7 +16,7 @@ describe('the recorder', () => {
 
     expect(phone.engine.recorder.get().phase).toBe('racing');
     expect(phone.engine.recorder.nowMs()).toBe(170_000);
-    expect(punchTimesS(phone)).toEqual([47, 97, 147]);
+    expect(phone.punchTimesS()).toEqual([47, 97, 147]);
     await phone.run(lap.slice(170));
     expect(await phone.latestRun()).toMatchObject({ status: 'finished', elapsedS: 197 });
   });
@@ -36,8 +24,8 @@ describe('the recorder', () => {
   it('punches two controls at their own times from 120 unsorted fixes', async () => {
     const phone = await started();
     await phone.deliver(lap.slice(0, 120).reverse());
-    expect(punchTimesS(phone)).toEqual([47, 97]);
-    expect((await stored(phone)).fixes).toEqual(lap.slice(0, 120));
+    expect(phone.punchTimesS()).toEqual([47, 97]);
+    expect((await phone.stored()).fixes).toEqual(lap.slice(0, 120));
   });
 
   it('stores each fix and punch once when callbacks overlap or repeat', async () => {
@@ -48,7 +36,7 @@ describe('the recorder', () => {
       phone.time.ms += 1000;
       await phone.deliver([fix]);
     }
-    expect((await stored(phone)).fixes).toEqual(three);
+    expect((await phone.stored()).fixes).toEqual(three);
     expect(phone.cues.filter(({ kind }) => kind === 'punch')).toHaveLength(1);
   });
 
@@ -60,7 +48,7 @@ describe('the recorder', () => {
     await phone.deliver(lap.slice(140, 155));
 
     expect(await phone.latestRun()).toMatchObject({ status: 'finished', elapsedS: 150 });
-    expect((await stored(phone)).fixes).toEqual(lap.slice(0, 151));
+    expect((await phone.stored()).fixes).toEqual(lap.slice(0, 151));
   });
 
   it('lets an accurate fix that is ten minutes old neither enable Start nor punch', async () => {
@@ -76,13 +64,13 @@ describe('the recorder', () => {
     expect([old, lap[0], lap[1]].map(isFreshAfter)).toEqual([false, false, true]);
 
     await phone.deliver([old]);
-    expect(punchTimesS(phone)).toEqual([]);
+    expect(phone.punchTimesS()).toEqual([]);
   });
 
   it('leaves a fix 1 km off out of the drawn track and its length', async () => {
     const phone = await started();
     await phone.run([...lap.slice(0, 20), fixAt(20, 80, 1000), ...lap.slice(21, 41)]);
-    const drawn = cleanTrack((await stored(phone)).fixes);
+    const drawn = cleanTrack((await phone.stored()).fixes);
     expect(drawn).toHaveLength(40);
     expect(pathLengthM(drawn)).toBeCloseTo(160, 0);
   });
@@ -103,8 +91,10 @@ describe('the recorder', () => {
     await phone.engine.recorder.scan(qrTextOf(savedCourse(), 2));
     await phone.deliver(lap.slice(0, 92));
 
-    expect(punchTimesS(phone)).toEqual([47, 90]);
-    expect(judgeRun(course, await stored(phone)).punches).toEqual(race(phone).state.punches);
+    expect(phone.punchTimesS()).toEqual([47, 90]);
+    expect(judgeRun(course, await phone.stored()).punches).toEqual(
+      phone.engine.recorder.get().race!.state.punches,
+    );
   });
 
   it('says when storage is full, keeps earlier data, and catches up when there is room', async () => {
@@ -115,13 +105,13 @@ describe('the recorder', () => {
     };
     await phone.run(lap.slice(60, 110));
     expect(phone.engine.recorder.get().storageFull).toBe(true);
-    expect(punchTimesS(phone)).toEqual([47, 97]);
-    expect((await stored(phone)).fixes).toEqual(lap.slice(0, 60));
+    expect(phone.punchTimesS()).toEqual([47, 97]);
+    expect((await phone.stored()).fixes).toEqual(lap.slice(0, 60));
 
     phone.beforeWrite = () => {};
     await phone.run(lap.slice(110));
     expect(phone.engine.recorder.get().storageFull).toBe(false);
-    expect((await stored(phone)).fixes).toEqual(lap.slice(0, 198));
+    expect((await phone.stored()).fixes).toEqual(lap.slice(0, 198));
   });
 
   it('holds the fixes that arrive while the database will not open after a kill', async () => {
@@ -135,124 +125,7 @@ describe('the recorder', () => {
 
     phone.sql.execAsync = execAsync;
     await phone.run(lap.slice(60));
-    expect(punchTimesS(phone)).toEqual([47, 97, 147]);
-    expect((await stored(phone)).fixes).toEqual(lap.slice(0, 198));
-  });
-});
-
-describe('the race clock', () => {
-  const shift =
-    (wallErrorMs, fixErrorMs) =>
-    ({ time }) =>
-      Object.assign(time, { wallErrorMs, fixErrorMs });
-  const whileDead = (wallErrorMs) => (phone) => {
-    shift(wallErrorMs, 0)(phone);
-    phone.relaunch();
-  };
-
-  describe.each(['the finish', 'a tap'])('in a race ended by %s', (ending) => {
-    it.each([
-      ['the date jumps an hour ahead', shift(HOUR_MS, 0)],
-      ['the date jumps an hour back', shift(-HOUR_MS, 0)],
-      ['the date jumps an hour ahead, and the fixes with it', shift(HOUR_MS, HOUR_MS)],
-      ['the date jumps an hour back, and the fixes with it', shift(-HOUR_MS, -HOUR_MS)],
-      ['the fixes switch to a clock that is ahead', shift(0, HOUR_MS)],
-      ['the fixes switch to a clock that is behind', shift(0, -30_000)],
-      ['the date is put forward while the app is dead', whileDead(HOUR_MS)],
-      ['the date is put back while the app is dead', whileDead(-HOUR_MS)],
-      [
-        'one fix is dated next year',
-        (phone) => phone.engine.recorder.receive([phone.stamped({ ...lap[100], atMs: YEAR_MS })]),
-      ],
-    ])('keeps the time when %s', async (_, mishap) => {
-      const phone = await started();
-      await phone.run(lap.slice(0, 80));
-      await mishap(phone);
-      await phone.run(lap.slice(80, ending === 'a tap' ? 171 : undefined));
-      await phone.engine.recorder.finish();
-
-      expect(punchTimesS(phone)).toEqual([47, 97, 147]);
-      expect((await phone.latestRun()).elapsedS).toBe(ending === 'a tap' ? 170 : 197);
-    });
-  });
-
-  describe.each([
-    ['in batches', { size: 20, sleeps: false, lateMs: [0] }],
-    ['in batches, to a phone that sleeps between them', { size: 20, sleeps: true, lateMs: [0] }],
-    ['at uneven delays', { size: 1, sleeps: false, lateMs: [0, 900, 0, 900, 0, 900, 0, 0, 0] }],
-  ])('with fixes that come %s', (_, { size, sleeps, lateMs }) => {
-    it.each([
-      ['the date is put back 10 s', shift(-10_000, 0)],
-      ['the date is put back an hour', shift(-HOUR_MS, 0)],
-      ['the date is put forward an hour', shift(HOUR_MS, 0)],
-      ['the date is put back 10 s while the app is dead', whileDead(-10_000)],
-      ['the date is put back an hour while the app is dead', whileDead(-HOUR_MS)],
-      ['the fixes switch to a clock that is an hour ahead', shift(0, HOUR_MS)],
-    ])('loses no fix and keeps the time when %s', async (_, mishap) => {
-      const phone = await started();
-      await phone.run(lap.slice(0, 45));
-      mishap(phone);
-      for (let from = 45, turn = 0; from < lap.length; from += size) {
-        const batch = lap.slice(from, from + size);
-        if (sleeps) phone.time.sleptMs += batch.length * 1000 - 100;
-        phone.time.ms = batch.at(-1)!.atMs + lateMs[turn++ % lateMs.length]!;
-        await phone.deliver(batch);
-      }
-
-      expect(punchTimesS(phone)).toEqual([47, 97, 147]);
-      expect((await stored(phone)).fixes).toEqual(lap.slice(0, 198));
-    });
-  });
-
-  it('keeps the time when every fix is years off', async () => {
-    const phone = new Phone();
-    phone.time.fixErrorMs = -19 * YEAR_MS;
-    await phone.start();
-    await phone.run(lap);
-    expect(await phone.latestRun()).toMatchObject({ status: 'finished', elapsedS: 197 });
-  });
-
-  it('counts the time that a locked phone sleeps, between fixes and through a gap', async () => {
-    const phone = await started();
-    for (const fix of [...lap.slice(0, 60), ...lap.slice(90, 171)]) {
-      phone.time.sleptMs = 0.9 * fix.atMs;
-      await phone.deliver([fix]);
-    }
-    await phone.engine.recorder.finish();
-    expect(await phone.latestRun()).toMatchObject({ status: 'finished', elapsedS: 170 });
-  });
-
-  it.each([1200, 1900, 3000, 8000])(
-    'keeps the time through sleep and a kill when each fix comes %i ms late',
-    async (lateMs) => {
-      const phone = await started();
-      for (const fix of lap.slice(0, 171)) {
-        Object.assign(phone.time, { ms: fix.atMs + lateMs, sleptMs: 0.9 * fix.atMs });
-        if (fix === lap[120]) phone.relaunch();
-        await phone.deliver([fix]);
-      }
-      expect(punchTimesS(phone)).toEqual([47, 97, 147]);
-      expect(phone.engine.recorder.nowMs()).toBe(170_000 + lateMs);
-    },
-  );
-
-  it.each([
-    ['locked', shift(5000, 0)],
-    ['dead', whileDead(5000)],
-  ])('corrects a date put forward 5 s while %s, once on screen', async (_, mishap) => {
-    const phone = await started();
-    await phone.run(lap.slice(0, 80));
-    mishap(phone);
-    await phone.run(lap.slice(80, 100));
-    phone.awakeSinceMs = phone.monotonicMs();
-    await phone.run(lap.slice(100, 101));
-    expect(phone.engine.recorder.nowMs()).toBe(100_000);
-  });
-
-  it('ignores a change of date in the foreground, with no fix to go by', async () => {
-    const phone = await started();
-    phone.awakeSinceMs = 0;
-    Object.assign(phone.time, { ms: 60_000, wallErrorMs: HOUR_MS });
-    expect(phone.engine.recorder.nowMs()).toBe(60_000);
+    expect(phone.punchTimesS()).toEqual([47, 97, 147]);
+    expect((await phone.stored()).fixes).toEqual(lap.slice(0, 198));
   });
 });

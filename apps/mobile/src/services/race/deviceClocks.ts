@@ -1,19 +1,18 @@
-import { AppState } from 'react-native';
+import { requireOptionalNativeModule } from 'expo';
+import { sinceLaunchMs } from './appClock';
 import type { Clocks } from './types';
 
-let skippedMs = 0;
-const monotonicMs = (): number => performance.now() + skippedMs;
+/** Written in `modules/boot-clock`. A browser has nothing like it. */
+interface BootClock {
+  sinceBootMs(): number;
+}
 
-// A phone does not sleep with the app on its screen.
-let inForegroundSinceMs = AppState.currentState === 'active' ? monotonicMs() : null;
-AppState.addEventListener('change', (state) => {
-  inForegroundSinceMs = state === 'active' ? monotonicMs() : null;
-});
+const bootClock = requireOptionalNativeModule<BootClock>('BootClock');
+let skippedMs = 0;
 
 export const raceClocks: Clocks = {
   wallMs: () => Date.now() + skippedMs,
-  monotonicMs,
-  awakeSinceMs: () => inForegroundSinceMs,
+  monotonicMs: () => (bootClock?.sinceBootMs() ?? sinceLaunchMs()) + skippedMs,
 };
 
 /** Lets the demo's simulated runner cover minutes in seconds. Only races feel it. */

@@ -21,10 +21,8 @@ export interface DeviceFix extends LatLng {
 export interface Clocks {
   /** The phone's date, which may be wrong or change. */
   wallMs(): number;
-  /** Never jumps, but may pause while the phone sleeps, and starts anew after a kill. */
+  /** Cannot be set, and counts through sleep. A reboot, or a browser's reload, restarts it. */
   monotonicMs(): number;
-  /** The monotonic time since which the phone has surely not slept, if that is known. */
-  awakeSinceMs(): number | null;
 }
 
 /** All that a race needs, so that it never asks the network for anything. */

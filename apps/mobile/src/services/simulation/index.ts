@@ -11,6 +11,8 @@ const WHOLE_RACE_MS = 25_000;
 const TICK_MS = 200;
 const CODES_DOCUMENT = 'simulatedQrCodes';
 
+let skippedMs = 0;
+
 function mockedFix({ lat, lon }: LatLng, secondsAgo = 0): DeviceFix {
   const timestamp = raceClocks.wallMs() - secondsAgo * 1000;
   return { lat, lon, timestamp, accuracyM: 4, mocked: true };
@@ -24,6 +26,7 @@ async function runTowards(from: LatLng, target: LatLng, seconds: number): Promis
     path.push(strideTowards(path.at(-1) ?? from, target, atS + path.length));
   }
   skipRaceTime(path.length * 1000);
+  skippedMs += path.length * 1000;
   await recorder.receive(path.map((point, index) => mockedFix(point, path.length - 1 - index)));
   return path.at(-1) === target;
 }
@@ -60,6 +63,9 @@ export const simulatedFeed: RaceFeed = {
   },
   async stop() {
     currentTurn = null;
+    // A kill forgets skipped time, so the next race must not begin with any.
+    skipRaceTime(-skippedMs);
+    skippedMs = 0;
   },
 };
 
