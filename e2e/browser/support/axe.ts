@@ -11,4 +11,5 @@ export async function expectAccessible(page: Page): Promise<void> {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
   expect(faults).toEqual([]);
+  await expect(page.getByRole('heading', { level: 1 }).nth(1), 'a second title').toBeHidden();
 }

@@ -10,6 +10,8 @@ interface AppTextProps extends TextProps {
   centred?: boolean;
   /** Digits of one width, for times and tables. Large figures always have them. */
   tabular?: boolean;
+  /** Of a heading, in a browser. Only the page's title is 1. */
+  'aria-level'?: 1 | 2;
 }
 
 /** As on a phone's own screens, text that is large already grows less. */
@@ -43,7 +45,7 @@ export function AppText({
     style,
   ];
   const scaling = useScalingText(look, maxFontSizeMultiplier ?? MOST_SCALE[variant]);
-  return <Text {...scaling} {...props} />;
+  return <Text aria-level={props.role === 'heading' ? 2 : undefined} {...scaling} {...props} />;
 }
 
 const styles = StyleSheet.create({

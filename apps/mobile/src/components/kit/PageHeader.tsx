@@ -26,6 +26,7 @@ export function PageHeader({ title, actions, isTab }: PageHeaderProps): ReactEle
       <AppText
         variant={isTab ? 'title' : 'heading'}
         role="heading"
+        aria-level={1}
         numberOfLines={1}
         style={[styles.title, !hasBack && styles.inset]}
       >

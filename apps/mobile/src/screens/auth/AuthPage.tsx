@@ -35,7 +35,7 @@ export function AuthPage({ title, otherWay, children }: AuthPageProps): ReactEle
             </AppText>
           </View>
           <Card>
-            <AppText variant="title" role="heading">
+            <AppText variant="title" role="heading" aria-level={1}>
               {title}
             </AppText>
             {children}
